@@ -1,0 +1,65 @@
+// What the phone asks the routing functions, and what they answer.
+import { z } from 'zod';
+import { countrySchema } from '../countries';
+import { gateIdSchema } from '../gates/gate';
+import { placeSchema, pointSchema } from '../geo';
+import { vehicleClassSchema } from '../vehicle';
+import { journeySchema } from './journey';
+import { routeSchema } from './route';
+
+export const MAX_STOPS = 20;
+export const MAX_QUERY_LENGTH = 80;
+const MAX_GATES = 100;
+
+export const journeyRequestSchema = z.object({
+  origin: placeSchema,
+  destination: placeSchema,
+  stops: z.array(placeSchema).max(MAX_STOPS),
+  vehicleClass: vehicleClassSchema,
+  /** Gates that must be used. For a route, those of the chosen option, in order. */
+  gateIds: z.array(gateIdSchema).max(MAX_GATES),
+});
+export type JourneyRequest = z.infer<typeof journeyRequestSchema>;
+
+const failureSchema = z.object({
+  ok: z.literal(false),
+  reason: z.enum(['samePlace', 'outsideArea', 'gateNotOnTheWay', 'noRoute']),
+  /** The label of the place at fault, or the id of the gate. */
+  subject: z.string(),
+});
+export type RoutingFailure = z.infer<typeof failureSchema>;
+
+export const journeyReplySchema = z.discriminatedUnion('ok', [
+  z.object({ ok: z.literal(true), journey: journeySchema }),
+  failureSchema,
+]);
+export type JourneyReply = z.infer<typeof journeyReplySchema>;
+
+export const routeReplySchema = z.discriminatedUnion('ok', [
+  z.object({ ok: z.literal(true), route: routeSchema }),
+  failureSchema,
+]);
+export type RouteReply = z.infer<typeof routeReplySchema>;
+
+export const placeSearchSchema = z.object({
+  query: z.string().trim().min(1).max(MAX_QUERY_LENGTH),
+});
+export type PlaceSearch = z.infer<typeof placeSearchSchema>;
+
+export const foundPlaceSchema = placeSchema.extend({
+  country: countrySchema,
+  /** Tells namesakes apart. */
+  province: z.string().nullable(),
+  /** Null for a town. */
+  gateId: gateIdSchema.nullable(),
+});
+export type FoundPlace = z.infer<typeof foundPlaceSchema>;
+
+export const amenityKindSchema = z.enum(['fuel', 'rest', 'pharmacy']);
+export type AmenityKind = z.infer<typeof amenityKindSchema>;
+
+export const amenitySchema = pointSchema.extend({
+  kind: amenityKindSchema,
+  name: z.string().nullable(),
+});
+export type Amenity = z.infer<typeof amenitySchema>;
