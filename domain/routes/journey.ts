@@ -2,7 +2,16 @@
 // share their legs, which keeps hundreds of them small enough for one reply.
 import { z } from 'zod';
 import { placeSchema } from '../geo';
-import { crossingSchema, routeOutlineSchema, type Crossing } from './route';
+import {
+  crossingSchema,
+  markSchema,
+  routeOutlineSchema,
+  townSchema,
+  type Crossing,
+  type PlaceOnRoute,
+} from './route';
+
+const index = z.int().nonnegative();
 
 /** From a place or a gate to the next. Its marks count from its own start. */
 export const legSchema = routeOutlineSchema
@@ -13,16 +22,17 @@ export const legSchema = routeOutlineSchema
     estimatedKm: true,
     stretches: true,
     tolls: true,
-    towns: true,
   })
   .extend({
+    /** `town` is an index into the journey's towns. */
+    towns: z.array(markSchema.extend({ town: index })),
     /** The gate at its end. Null if it ends at a stop or the destination. */
     crossing: crossingSchema.nullable(),
   });
 export type Leg = z.infer<typeof legSchema>;
 
 /** One set of gates, as indexes into the journey's legs. */
-const optionSchema = z.object({ legs: z.array(z.int().nonnegative()).min(1) });
+const optionSchema = z.object({ legs: z.array(index).min(1) });
 export type JourneyOption = z.infer<typeof optionSchema>;
 
 export const journeySchema = routeOutlineSchema
@@ -34,20 +44,30 @@ export const journeySchema = routeOutlineSchema
   })
   .extend({
     stops: z.array(placeSchema),
+    towns: z.array(townSchema),
     legs: z.array(legSchema).min(1),
     /** The shortest drive first. Gates that would turn the driver away are included. */
     options: z.array(optionSchema).min(1),
   });
 export type Journey = z.infer<typeof journeySchema>;
 
+function partAt<T>(parts: T[], position: number): T {
+  const part = parts[position];
+  if (part === undefined) {
+    throw new Error('The option or leg belongs to another journey.');
+  }
+  return part;
+}
+
 export function legsOf(journey: Journey, option: JourneyOption): Leg[] {
-  return option.legs.map(index => {
-    const leg = journey.legs[index];
-    if (!leg) {
-      throw new Error('The option belongs to another journey.');
-    }
-    return leg;
-  });
+  return option.legs.map(position => partAt(journey.legs, position));
+}
+
+export function townsOf(journey: Journey, leg: Leg): PlaceOnRoute[] {
+  return leg.towns.map(({ town, ...mark }) => ({
+    ...partAt(journey.towns, town),
+    ...mark,
+  }));
 }
 
 export function crossingsOf(

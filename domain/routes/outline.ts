@@ -2,7 +2,7 @@
 import { sum } from 'd3-array';
 import type { Country } from '../countries';
 import type { Point } from '../geo';
-import { legsOf, type Journey, type JourneyOption } from './journey';
+import { legsOf, townsOf, type Journey, type JourneyOption } from './journey';
 import { decodeLine, encodeLine } from './line';
 import type {
   GateOnRoute,
@@ -65,7 +65,7 @@ export function outlineOf(
   });
 
   for (const leg of legs) {
-    towns.push(...leg.towns.map(fromOrigin));
+    towns.push(...townsOf(journey, leg).map(fromOrigin));
     tolls.push(...leg.tolls.map(fromOrigin));
     // A leg begins at the point where the one before it ends.
     line = line.slice(0, -1).concat(decodeLine(leg.polyline));

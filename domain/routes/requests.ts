@@ -1,25 +1,31 @@
 // What the phone asks the routing functions, and what they answer.
 import { z } from 'zod';
-import { countrySchema } from '../countries';
 import { gateIdSchema } from '../gates/gate';
 import { placeSchema, pointSchema } from '../geo';
 import { vehicleClassSchema } from '../vehicle';
 import { journeySchema } from './journey';
-import { routeSchema } from './route';
+import { routeSchema, townSchema } from './route';
 
 export const MAX_STOPS = 20;
 export const MAX_QUERY_LENGTH = 80;
-const MAX_GATES = 100;
+export const MAX_REQUIRED_GATES = 6;
+const MAX_GATES_BETWEEN_STOPS = 5;
 
 export const journeyRequestSchema = z.object({
   origin: placeSchema,
   destination: placeSchema,
   stops: z.array(placeSchema).max(MAX_STOPS),
   vehicleClass: vehicleClassSchema,
-  /** Gates that must be used. For a route, those of the chosen option, in order. */
-  gateIds: z.array(gateIdSchema).max(MAX_GATES),
+  /** Gates that every option must use. */
+  gateIds: z.array(gateIdSchema).max(MAX_REQUIRED_GATES),
 });
 export type JourneyRequest = z.infer<typeof journeyRequestSchema>;
+
+export const routeRequestSchema = journeyRequestSchema.extend({
+  /** Exactly the gates of the chosen option, in order. */
+  gateIds: z.array(gateIdSchema).max((MAX_STOPS + 1) * MAX_GATES_BETWEEN_STOPS),
+});
+export type RouteRequest = z.infer<typeof routeRequestSchema>;
 
 const failureSchema = z.object({
   ok: z.literal(false),
@@ -46,8 +52,7 @@ export const placeSearchSchema = z.object({
 });
 export type PlaceSearch = z.infer<typeof placeSearchSchema>;
 
-export const foundPlaceSchema = placeSchema.extend({
-  country: countrySchema,
+export const foundPlaceSchema = townSchema.extend({
   /** Tells namesakes apart. */
   province: z.string().nullable(),
   /** Null for a town. */

@@ -11,7 +11,7 @@ const amount = z.number().nonnegative();
 const pointIndex = z.int().nonnegative();
 
 /** How far along something lies. Minutes are driving only, with no waits. */
-const markSchema = z.object({ atKm: amount, atMin: amount });
+export const markSchema = z.object({ atKm: amount, atMin: amount });
 export type Mark = z.infer<typeof markSchema>;
 
 export const precisionSchema = z.enum(['approximate', 'street']);
@@ -44,10 +44,10 @@ export const tollUseSchema = markSchema.extend({
 });
 export type TollUse = z.infer<typeof tollUseSchema>;
 
-export const placeOnRouteSchema = placeSchema.extend({
-  ...markSchema.shape,
-  country: countrySchema,
-});
+export const townSchema = placeSchema.extend({ country: countrySchema });
+export type Town = z.infer<typeof townSchema>;
+
+export const placeOnRouteSchema = townSchema.extend(markSchema.shape);
 export type PlaceOnRoute = z.infer<typeof placeOnRouteSchema>;
 
 const gateOnRouteSchema = crossingSchema.extend({
