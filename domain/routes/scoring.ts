@@ -9,6 +9,7 @@ import {
   optionsThrough,
   type Journey,
   type JourneyOption,
+  type Leg,
 } from './journey';
 
 export interface AdviceInput {
@@ -20,12 +21,11 @@ export interface AdviceInput {
   leavingNow: boolean;
   waitAt: (gate: Gate, direction: Direction, at: number) => ExpectedWait;
   requiredGateIds?: string[];
-  /** When a gate is reached, for a trip with breaks and nights. */
-  clock?: (
-    drivingMin: number,
-    waitedMin: number,
-    stopsPassed: number,
-  ) => number;
+  /**
+   * When a leg begun at `startAt` is over, for a trip with breaks and with a
+   * night at the stop that the leg ends at. By default nobody rests.
+   */
+  clock?: (startAt: number, leg: Leg, stopIndex: number | null) => number;
 }
 
 export interface GateVisit {
@@ -45,6 +45,10 @@ export interface ScoredOption {
   drivingMin: number;
   waitingMin: number;
   totalMin: number;
+}
+
+function withoutRest(startAt: number, leg: Leg): number {
+  return startAt + Math.round(leg.durationMin * MINUTE);
 }
 
 function visitTo(
@@ -70,29 +74,31 @@ function scoreOption(
   gatesById: Map<string, Gate>,
   input: AdviceInput,
 ): ScoredOption | null {
+  const { journey, clock = withoutRest } = input;
   const visits: GateVisit[] = [];
+  let now = input.departAt;
   let distanceKm = 0;
   let drivingMin = 0;
   let waitingMin = 0;
   let stopsPassed = 0;
 
-  for (const leg of legsOf(input.journey, option)) {
+  for (const leg of legsOf(journey, option)) {
     distanceKm += leg.distanceKm;
     drivingMin += leg.durationMin;
     if (!leg.crossing) {
-      stopsPassed++;
+      const atStop = stopsPassed < journey.stops.length;
+      now = clock(now, leg, atStop ? stopsPassed++ : null);
       continue;
     }
     const gate = gatesById.get(leg.crossing.gateId);
     if (!gate) {
       return null;
     }
-    const arriveAt =
-      input.clock?.(drivingMin, waitingMin, stopsPassed) ??
-      input.departAt + (drivingMin + waitingMin) * MINUTE;
+    const arriveAt = clock(now, leg, null);
     const visit = visitTo(gate, leg.crossing.direction, arriveAt, input);
     visits.push(visit);
     waitingMin += visit.wait.minutes;
+    now = arriveAt + visit.wait.minutes * MINUTE;
   }
   const totalMin = drivingMin + waitingMin;
   return { option, visits, distanceKm, drivingMin, waitingMin, totalMin };
