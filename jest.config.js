@@ -3,7 +3,7 @@ const esModules = ['d3-.*', 'internmap', 'nanoid'];
 const onNode = {
   testEnvironment: 'node',
   transform: {
-    '\\.[jt]s$': [
+    '\\.m?[jt]s$': [
       'babel-jest',
       {
         configFile: false,
