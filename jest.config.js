@@ -18,6 +18,10 @@ const onNode = {
 };
 
 module.exports = {
+  // The flows share one emulated project, so files run one after another.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1500MB',
+  testTimeout: 90_000,
   projects: [
     {
       ...onNode,

@@ -1,0 +1,24 @@
+import { initializeApp } from 'firebase-admin/app';
+import { setGlobalOptions } from 'firebase-functions/options';
+import { FUNCTIONS_REGION } from '@kervan/domain/call';
+import { accountFunctions } from './accounts/functions';
+import { submissionFunctions } from './submissions/functions';
+
+/** What differs between production and development. The entry point hands it in. */
+export interface Surroundings {
+  /** Fetches a camera's frame or playlist. */
+  fetch(url: string, options?: RequestInit): Promise<Response>;
+  /** The folder with the road tiles and places. */
+  generatedDir: string;
+}
+
+export function createFunctions(_surroundings: Surroundings) {
+  initializeApp();
+  // The cap bounds what a flood of calls from guests can cost.
+  setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: 20 });
+
+  return {
+    ...accountFunctions(),
+    ...submissionFunctions({}),
+  };
+}

@@ -1,0 +1,22 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { LOOPBACK, type Stack } from './stacks';
+
+/** The settings that point the Admin SDK, and so every script, at a stack. */
+export function emulatorEnv({ projectId, ports }: Stack) {
+  return {
+    GOOGLE_CLOUD_PROJECT: projectId,
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
+    METADATA_SERVER_DETECTION: 'none',
+  };
+}
+
+/** The server's view of a stack, past the security rules. */
+export function adminOf(stack: Stack) {
+  Object.assign(process.env, emulatorEnv(stack));
+  const app = initializeApp({ projectId: stack.projectId }, stack.projectId);
+  return { db: getFirestore(app), auth: getAuth(app) };
+}
+export type Admin = ReturnType<typeof adminOf>;

@@ -1,0 +1,119 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. A client writes only under its own
+// users/{userId}; everything else is written by the server.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // Who is asking
+
+    function isOwner(userId) {
+      return request.auth != null
+        && request.auth.uid == userId
+        && request.auth.token.get('email_verified', false) == true;
+    }
+
+    function ownProfile() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function mayWrite(userId) {
+      return isOwner(userId) && ownProfile().deletionRequestedAt == null;
+    }
+
+    // What is being written
+
+    function hasExactly(map, keys) {
+      return map is map && map.keys().hasAll(keys) && map.keys().hasOnly(keys);
+    }
+
+    function isText(value, longest) {
+      return value is string && value.size() <= longest;
+    }
+
+    function isBetween(value, lowest, highest) {
+      return value is number && value >= lowest && value <= highest;
+    }
+
+    function isPoint(value) {
+      return hasExactly(value, ['lat', 'lng'])
+        && isBetween(value.lat, -90, 90)
+        && isBetween(value.lng, -180, 180);
+    }
+
+    function isVehicle(value) {
+      return hasExactly(value, ['vehicleClass', 'fuelType', 'consumption'])
+        && value.vehicleClass in ['car', 'car_trailer', 'camper', 'bus', 'truck']
+        && value.fuelType in ['petrol', 'diesel', 'lpg', 'ev']
+        && isBetween(value.consumption, 0, 200)
+        && value.consumption > 0;
+    }
+
+    // Public data
+
+    match /crossings/{gateId} {
+      allow read: if true;
+    }
+
+    // A driver's own data
+
+    match /users/{userId} {
+      function changesOnlyOwnFields(profile) {
+        return profile.diff(resource.data).affectedKeys()
+            .hasOnly(['displayName', 'language', 'vehicle', 'mutedAlerts', 'timeCrossings'])
+          && (profile.displayName == null
+            || (isText(profile.displayName, 30) && profile.displayName.trim().size() >= 2))
+          && profile.language in [null, 'tr', 'en', 'de']
+          && isVehicle(profile.vehicle)
+          && profile.mutedAlerts is list
+          && profile.mutedAlerts.size() <= 4
+          && profile.mutedAlerts.hasOnly(['betterGate', 'crossingTimed', 'tripReminder', 'messages'])
+          && profile.timeCrossings is bool;
+      }
+
+      allow get: if isOwner(userId);
+      allow update: if mayWrite(userId) && changesOnlyOwnFields(request.resource.data);
+
+      // A banned driver may submit, so that the verdict can tell them until when.
+      match /submissions/{submissionId} {
+        function namesQueue(payload) {
+          return isText(payload.gateId, 40)
+            && payload.direction in ['toTR', 'fromTR']
+            && payload.lane in ['car', 'bus', 'truck'];
+        }
+
+        function isReport(payload) {
+          return hasExactly(payload,
+              ['gateId', 'direction', 'lane', 'minutes', 'stillWaiting', 'lanesOpen', 'note', 'position'])
+            && namesQueue(payload)
+            && isBetween(payload.minutes, 0, 720)
+            && payload.stillWaiting is bool
+            && (payload.lanesOpen == null || payload.lanesOpen is int)
+            && isText(payload.note, 280)
+            && (payload.position == null || isPoint(payload.position));
+        }
+
+        function isCrossing(payload) {
+          return hasExactly(payload, ['gateId', 'direction', 'lane', 'startedAt', 'endedAt', 'start', 'end'])
+            && namesQueue(payload)
+            && payload.startedAt is number
+            && payload.endedAt is number
+            && isPoint(payload.start)
+            && isPoint(payload.end);
+        }
+
+        function isSubmission(submission) {
+          return hasExactly(submission, ['kind', 'payload', 'madeAt', 'status'])
+            && submission.status == 'pending'
+            && submission.madeAt is int
+            && isBetween(submission.madeAt, 0, 9999999999999)
+            && ((submission.kind == 'report' && isReport(submission.payload))
+              || (submission.kind == 'crossing' && isCrossing(submission.payload)));
+        }
+
+        allow get: if isOwner(userId);
+        allow create: if mayWrite(userId) && isSubmission(request.resource.data);
+      }
+    }
+  }
+}
