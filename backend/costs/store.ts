@@ -84,9 +84,9 @@ function revise(
   });
 }
 
-/** Stores the bundled tariffs, and returns the number of countries. */
-export async function loadTariffs(db: Firestore): Promise<number> {
-  return (await revise(db, newestOf)).length;
+/** Stores the bundled tariffs. It is safe to repeat. */
+export async function loadTariffs(db: Firestore): Promise<void> {
+  await revise(db, newestOf);
 }
 
 /** `outdated` counts the updates for which a newer price is known. */
