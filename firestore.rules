@@ -55,6 +55,10 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    match /countryCosts/{country} {
+      allow read: if true;
+    }
+
     // A driver's own data
 
     match /users/{userId} {

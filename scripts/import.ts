@@ -1,8 +1,11 @@
 import { Command } from 'commander';
+import { fuelCommand } from './import/fuel';
+import { ratesCommand } from './import/rates';
 import { run } from './project';
 
 run(
-  new Command('import').description(
-    "Load an operator's file into the Firebase project.",
-  ),
+  new Command('import')
+    .description("Load an operator's file into the Firebase project.")
+    .addCommand(fuelCommand)
+    .addCommand(ratesCommand),
 );
