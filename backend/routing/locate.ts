@@ -1,0 +1,81 @@
+// Checks a request's places and finds where each joins the roads.
+import { pairs } from 'd3-array';
+import { sidesOf } from '@kervan/domain/gates/gate';
+import { kmBetween, type Place } from '@kervan/domain/geo';
+import type {
+  JourneyRequest,
+  RoutingFailure,
+} from '@kervan/domain/routes/requests';
+import { bundledGates } from '../gates/catalogue';
+import { gateSequences } from './regions';
+import type { Roads } from './roads';
+import type { Located } from './track';
+
+const SAME_PLACE_KM = 0.05;
+
+/** From one of the driver's places to the next. */
+export type Hop = [Located, Located];
+
+export function failure(
+  reason: RoutingFailure['reason'],
+  subject: string,
+): RoutingFailure {
+  return { ok: false, reason, subject };
+}
+
+function locate(roads: Roads, place: Place): Located | null {
+  const country = roads.countryAt(place);
+  if (!country) {
+    return null;
+  }
+  const access = roads.accessTo(place, country);
+  return kmBetween(place, access) > roads.reachKm
+    ? null
+    : { ...place, country, access };
+}
+
+/** A gate chosen as a place lies on the border, so it is put on the side of its neighbour. */
+function onSideOf(neighbour: Located, place: Located): Located {
+  const gate = bundledGates.find(
+    candidate => kmBetween(candidate, place) < SAME_PLACE_KM,
+  );
+  if (!gate) {
+    return place;
+  }
+  const controlsTo = (side: 'countryA' | 'countryB') =>
+    Math.min(
+      ...gateSequences(bundledGates, neighbour.country, gate[side]).map(
+        ({ length }) => length,
+      ),
+    );
+  const side =
+    controlsTo('countryB') < controlsTo('countryA') ? 'toTR' : 'fromTR';
+  return {
+    ...place,
+    country: sidesOf(gate, side).to,
+    access: gate.exits[side],
+  };
+}
+
+export function hopsOf(
+  roads: Roads,
+  { origin, stops, destination }: JourneyRequest,
+): Hop[] | RoutingFailure {
+  const places = [origin, ...stops, destination];
+  if (places.every(place => kmBetween(origin, place) < SAME_PLACE_KM)) {
+    return failure('samePlace', destination.label);
+  }
+  const located: Located[] = [];
+  for (const place of places) {
+    const found = locate(roads, place);
+    if (!found) {
+      return failure('outsideArea', place.label);
+    }
+    located.push(found);
+  }
+  return pairs(
+    located.map((place, index) =>
+      onSideOf(located[index - 1] ?? located[1] ?? place, place),
+    ),
+  );
+}

@@ -1,0 +1,41 @@
+import { range } from 'd3-array';
+import type { Mark } from '@kervan/domain/routes/route';
+import { pointAlong } from './geometry';
+import type { Piece } from './track';
+
+/** A piece with the distance and time at which it begins. */
+export type MarkedPiece = Piece & Mark;
+
+export function withMarks<T extends Piece>(pieces: T[]): (T & Mark)[] {
+  let atKm = 0;
+  let atMin = 0;
+  return pieces.map(piece => {
+    const marked = { atKm, atMin, ...piece };
+    atKm += piece.km;
+    atMin += piece.minutes;
+    return marked;
+  });
+}
+
+export function cutUp(piece: MarkedPiece, longestKm: number): MarkedPiece[] {
+  const count = Math.ceil(piece.km / longestKm);
+  const km = piece.km / count;
+  const minutes = piece.minutes / count;
+  return range(count).map(index => ({
+    ...piece,
+    from: pointAlong(piece, index / count),
+    to: pointAlong(piece, (index + 1) / count),
+    km,
+    minutes,
+    atKm: piece.atKm + index * km,
+    atMin: piece.atMin + index * minutes,
+  }));
+}
+
+export function tenths(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+export function roundedMark({ atKm, atMin }: Mark): Mark {
+  return { atKm: tenths(atKm), atMin: tenths(atMin) };
+}
