@@ -1,4 +1,11 @@
-const esModules = ['d3-.*', 'internmap', 'nanoid'];
+const esModules = [
+  'd3-.*',
+  'internmap',
+  'nanoid',
+  '(geo)?kdbush',
+  'tinyqueue',
+  '@rapideditor/country-coder',
+];
 
 const onNode = {
   testEnvironment: 'node',
