@@ -1,4 +1,5 @@
 import { groups } from 'd3-array';
+import { countrySchema } from '@kervan/domain/countries';
 import type { FuelUpdate } from '../../backend/costs/store';
 import { readBulletin } from './fuelBulletin';
 import { readFuelCsv } from './fuelCsv';
@@ -16,6 +17,9 @@ function listFuel(updates: FuelUpdate[]): string[] {
     updates,
     ({ country, price }) => `${country}  ${price.date}`,
   );
+  const absent = countrySchema.options.filter(
+    country => !updates.some(update => update.country === country),
+  );
   return [
     'Euros a litre:',
     ...rows.map(([subject, prices]) => {
@@ -25,6 +29,7 @@ function listFuel(updates: FuelUpdate[]): string[] {
       });
       return [subject, ...cells].join('  ').trimEnd();
     }),
+    `Not in the file: ${absent.join(', ') || 'none'}.`,
   ];
 }
 

@@ -2,7 +2,7 @@
 // Under its header comes a row with the date and each column's unit, and then
 // the countries.
 import { basename } from 'node:path';
-import { readSheet } from 'read-excel-file/node';
+import readWorkbook from 'read-excel-file/node';
 import type { FuelUpdate } from '../../backend/costs/store';
 import { dateReader } from './dates';
 import { countryNamed, updatesOf, type PumpFuel } from './fuelPrices';
@@ -11,6 +11,8 @@ import { ImportError, nameKey, parseRows } from './table';
 
 const SOURCE = 'EC Weekly Oil Bulletin';
 const LITRES = 1000;
+/** Heads the column with the date and the countries. */
+const LABELS_HEADING = 'in EUR';
 
 /** Heating oil is also called "gas oil", so diesel is told by "automotive". */
 const HEADINGS = {
@@ -20,18 +22,20 @@ const HEADINGS = {
 };
 
 async function readCells(file: string): Promise<string[][]> {
-  const sheet = await readSheet(await readPriceFile(file)).catch(
+  const sheets = await readWorkbook(await readPriceFile(file)).catch(
     (cause: unknown) => {
       throw new ImportError(
         `It is not an Excel workbook, or it is damaged. ${cause}`,
       );
     },
   );
-  return sheet.map(row =>
-    row.map(cell =>
-      cell instanceof Date ? cell.toISOString() : String(cell ?? ''),
-    ),
-  );
+  return sheets
+    .flatMap(({ data }) => data)
+    .map(row =>
+      row.map(cell =>
+        cell instanceof Date ? cell.toISOString() : String(cell ?? ''),
+      ),
+    );
 }
 
 function columnOf(fuel: PumpFuel, headings: string[], units: string[]): number {
@@ -66,15 +70,18 @@ export async function readBulletin(
     diesel: columnOf('diesel', headings, units),
     lpg: columnOf('lpg', headings, units),
   };
-  const [dateText] = units;
+  const labels = headings.map(nameKey).indexOf(nameKey(LABELS_HEADING));
+  const dateText = units[labels];
   if (!dateText) {
-    throw new ImportError(`Cell A${top + 2} should hold the bulletin's date.`);
+    throw new ImportError(
+      `It has no date under the heading "${LABELS_HEADING}".`,
+    );
   }
   const date = priceDate(dateReader([dateText]).day(dateText), now);
 
   return parseRows(rows, ({ cells }) => {
     // The averages, and the member states off the corridor, are passed over.
-    const country = countryNamed(cells[0] ?? '');
+    const country = countryNamed(cells[labels] ?? '');
     const textOf = (fuel: PumpFuel) => cells[columns[fuel]] ?? '';
     return country
       ? updatesOf({ country, litres: LITRES, textOf, source: SOURCE, date })
