@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { program } from 'commander';
 import { amenityKindSchema } from '@kervan/domain/routes/requests';
 import { AMENITIES, readGenerated, ROADS } from '../backend/routing/generated';
+import { run } from './project';
 import { ensureRoads, GENERATED_DIR, replaceRoads } from './roads/ensureRoads';
 
 async function describeRoads(): Promise<string> {
@@ -30,16 +31,16 @@ async function build(extract: string | undefined, options: { default?: true }) {
   console.log(await describeRoads());
 }
 
-program
-  .name('npm run roads:build --')
-  .description('Builds the roads and the list of towns that the functions use.')
-  .argument(
-    '[extract]',
-    'an OpenStreetMap file (.osm.pbf or .osm) to build real roads from',
-  )
-  .option('--default', 'replace real roads by the default network')
-  .action(build)
-  .parseAsync()
-  .catch(error =>
-    program.error(error instanceof Error ? error.message : String(error)),
-  );
+run(
+  program
+    .name('npm run roads:build --')
+    .description(
+      'Builds the roads and the list of towns that the functions use.',
+    )
+    .argument(
+      '[extract]',
+      'an OpenStreetMap file (.osm.pbf or .osm) to build real roads from',
+    )
+    .option('--default', 'replace real roads by the default network')
+    .action(build),
+);

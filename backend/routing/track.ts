@@ -121,7 +121,7 @@ function piecesOf(
     const { bend, ...facts } = roads.describe(piece);
     const km = kmBetween(piece.from, piece.to) * bend;
     const minutes = Math.max(
-      piece.minutes * bend,
+      piece.minutes,
       (km / CRUISING_KMH[vehicleClass]) * 60,
     );
     if (facts.country && withoutPassportControl(country, facts.country)) {

@@ -31,7 +31,7 @@ export function joinStretches(stretches: Stretch[]): Stretch[] {
 }
 
 /** A stop splits a toll section between two legs. */
-function joinTolls(tolls: TollUse[]): TollUse[] {
+export function joinTolls(tolls: TollUse[]): TollUse[] {
   const joined: TollUse[] = [];
   for (const toll of tolls) {
     const last = joined.at(-1);

@@ -44,12 +44,12 @@ export async function readNetwork(): Promise<NetworkText[]> {
   );
 }
 
-function tagsOf({ kind, number, toll, light }: Road): Tags {
+function tagsOf({ kind, number, toll, light }: Road, bend: number): Tags {
   return {
     highway: KINDS[kind].highway,
     oneway: 'no',
-    // Unlike maxspeed, this does not claim that a limit is posted.
-    'maxspeed:practical': String(KINDS[kind].kmh),
+    // The speed along the straight line. Unlike maxspeed, it claims no posted limit.
+    'maxspeed:practical': (KINDS[kind].kmh / bend).toFixed(0),
     ...(number && { ref: number }),
     ...(toll && { toll: 'yes' }),
     ...(light && { hgv: 'no', bus: 'no' }),
@@ -86,7 +86,7 @@ function linksOf(
       road: road.number,
       motorway: road.kind === 'motorway',
       toll: road.toll,
-      tags: tagsOf(road),
+      tags: tagsOf(road, bend),
     }));
 }
 
