@@ -55,6 +55,8 @@ interface DistanceSum {
 export interface VignetteSum extends Period {
   type: 'vignette';
   validity: Validity | null;
+  /** From the first to the last moment at which the trip relies on it. */
+  needed: Period;
   forTrailer: boolean;
   shop: string | null;
   /** When the shop begins to sell it, if it does not yet. */

@@ -49,10 +49,22 @@ test('Bulgaria across midnight needs one day, as it runs for 24 hours', () => {
     '2026-09-09T03:00+03:00',
   );
 
-  expect(vignettesOf([night])).toMatchObject([
-    { eur: 5.3, arithmetic: { from: Date.parse('2026-09-08T22:00+03:00') } },
-  ]);
+  expect(vignettesOf([night])).toMatchObject([{ eur: 5.3 }]);
 });
+
+test.each([
+  ['2026-09-08T16:00', '2026-09-08T07:00'],
+  ['2026-09-09T10:00', '2026-09-08T10:20'],
+])(
+  'for a stay from 10:20 until %s, the 24 hours start at %s',
+  (until, start) => {
+    const stay = across('BG', '2026-09-08T10:20+03:00', `${until}+03:00`);
+
+    expect(vignettesOf([stay])).toMatchObject([
+      { arithmetic: { from: Date.parse(`${start}+03:00`) } },
+    ]);
+  },
+);
 
 test.each([
   ['HU', '2026-12-20', null],

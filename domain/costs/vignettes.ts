@@ -1,7 +1,7 @@
 // Vignettes are chosen for the whole trip at once, since one may serve both ways.
 import { groups } from 'd3-array';
 import { startOfLocalDay } from '../time/localTime';
-import { DAY } from '../time/units';
+import { DAY, HOUR } from '../time/units';
 import type { Vehicle } from '../vehicle';
 import { cheapestCover } from './cheapestCover';
 import { UNPRICED, type CostLine, type VignetteSum } from './line';
@@ -18,7 +18,9 @@ import type { Period } from './validity';
 type StayOnWay = Stay & { way: Way };
 
 /** `product` is null where a vignette is due and none is known. */
-type Needed = Period & { product: VignetteProduct | null };
+type Vignette = Period & { product: VignetteProduct | null };
+
+const LONGEST_HEAD_START = 4 * HOUR;
 
 /** What the country sells for this vehicle; undefined if it needs no vignette. */
 export function vignetteListFor(
@@ -32,17 +34,39 @@ export function vignetteListFor(
   );
 }
 
-function wayServed({ from, to }: Period, stays: StayOnWay[]): CostLine['way'] {
-  const serves = (way: Way) =>
-    stays.some(stay => stay.way === way && stay.from < to && from < stay.to);
-  if (!serves('back')) {
-    return 'out';
+function serviceOf(
+  { from, to }: Period,
+  stays: StayOnWay[],
+): { needed: Period; way: CostLine['way'] } {
+  const served = stays.filter(stay => stay.from < to && from < stay.to);
+  const [way = 'out', otherWay] = new Set(served.map(stay => stay.way));
+  return {
+    way: otherWay ? 'both' : way,
+    needed: {
+      from: Math.max(from, Math.min(...served.map(stay => stay.from))),
+      to: Math.min(to, Math.max(...served.map(stay => stay.to))),
+    },
+  };
+}
+
+/** One with hours to spare starts early, on the hour, in case the drive goes well. */
+function withHeadStart(
+  vignette: Vignette,
+  needed: Period,
+  boughtAt: number,
+): Vignette {
+  const { product, from, to } = vignette;
+  if (product?.validity.kind !== 'hours') {
+    return vignette;
   }
-  return serves('out') ? 'both' : 'back';
+  const spare = Math.min((to - needed.to) / 2, LONGEST_HEAD_START);
+  const earliest = Math.max(from - spare, boughtAt);
+  const start = Math.min(from, Math.ceil(earliest / HOUR) * HOUR);
+  return { product, from: start, to: to - (from - start) };
 }
 
 function whenToBuy(
-  { from, product }: Needed,
+  { from, product }: Vignette,
   { soldDaysAhead }: VignetteList,
   { country }: CountryCost,
   boughtAt: number,
@@ -69,24 +93,27 @@ function linesIn(
   if (!list) {
     return [];
   }
-  const needed: Needed[] =
+  const chosen: Vignette[] =
     cheapestCover(country, list.products, stays, boughtAt) ??
     stays.map(({ from, to }) => ({ from, to, product: null }));
   const trailerPays = vehicleClass === 'car_trailer' && list.trailerNeedsOwn;
 
-  return needed.flatMap(vignette => {
+  return chosen.flatMap(latest => {
+    const { needed, way } = serviceOf(latest, stays);
+    const vignette = withHeadStart(latest, needed, boughtAt);
     const { from, to, product } = vignette;
     const payer = { tariff, vehicleClass, day: dayIn(country, from) };
     return (trailerPays ? [false, true] : [false]).map(forTrailer => ({
       ...(product ? charge(product.amount, list, payer) : UNPRICED),
       kind: 'vignette',
       country,
-      way: wayServed(vignette, stays),
+      way,
       arithmetic: {
         type: 'vignette',
         validity: product?.validity ?? null,
         from,
         to,
+        needed,
         forTrailer,
         shop: list.shop,
         ...whenToBuy(vignette, list, tariff, boughtAt),

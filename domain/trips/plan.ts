@@ -1,6 +1,7 @@
 // A trip as the driver enters it. Times, gates and costs are worked out from it.
 import { z } from 'zod';
 import { amountSchema, budgetSchema, EMPTY_BUDGET } from '../costs/budget';
+import { tickSchema } from '../costs/purchases';
 import type { Way } from '../costs/trip';
 import { gateIdSchema } from '../gates/gate';
 import { placeSchema, type Place } from '../geo';
@@ -35,8 +36,7 @@ export const planSchema = z.object({
   budget: budgetSchema,
   out: wayPlanSchema,
   back: wayPlanSchema.nullable(),
-  /** The ids of the purchases that are ticked off. */
-  bought: z.array(z.string().max(60)).max(200),
+  bought: z.array(tickSchema).max(200),
 });
 export type Plan = z.infer<typeof planSchema>;
 

@@ -24,9 +24,6 @@ export function toSavedPlan(
 ): SavedPlan {
   return savedPlanSchema.parse({
     ...plan,
-    bought: cost.purchases
-      .map(({ id }) => id)
-      .filter(id => plan.bought.includes(id)),
     journeys: { out: journeys.out, back: plan.back && journeys.back },
     costTotalEur: cost.totalEur,
     costComplete: cost.complete,
