@@ -1,9 +1,14 @@
 // Which gates a plan takes: those that the driver chose, and for every other
 // border the one that the gate advice suggests for the time of arrival.
-import { least, sort } from 'd3-array';
-import { adviseGates } from '../routes/advice';
+import { bisector, least, sort, sum } from 'd3-array';
 import { choicesByBorder, type BorderChoices } from '../routes/alternatives';
-import { optionsThrough, type Journey } from '../routes/journey';
+import {
+  legsOf,
+  optionsThrough,
+  type Journey,
+  type JourneyOption,
+  type Leg,
+} from '../routes/journey';
 import {
   scoreOptions,
   type AdviceInput,
@@ -12,43 +17,78 @@ import {
 import { afterLeg } from './pace';
 import type { Course } from './timeline';
 
-export function adviceInputOf(
-  course: Course,
-  requiredGateIds: string[] = [],
-): AdviceInput {
-  return {
-    ...course,
-    requiredGateIds,
-    leavingNow: false,
-    clock: (startAt, leg, stopIndex) =>
-      afterLeg(
-        startAt,
+const SHORTEST_FEW = 5;
+
+/** Hundreds of options share their legs, and mostly begin them at the same times. */
+function clockOf({ stops }: Course): AdviceInput['clock'] {
+  const known = new Map<Leg, Map<number, number>>();
+  return (startAt, leg, stopIndex) => {
+    let endAt = known.get(leg)?.get(startAt);
+    if (endAt === undefined) {
+      const stop = stopIndex === null ? undefined : stops[stopIndex];
+      endAt = afterLeg(startAt, leg, stop);
+      known.set(
         leg,
-        stopIndex === null ? undefined : course.stops[stopIndex],
-      ),
+        (known.get(leg) ?? new Map<number, number>()).set(startAt, endAt),
+      );
+    }
+    return endAt;
   };
 }
 
-/** The gates that one route can pass together. An earlier one has priority. */
-export function compatibleGates(journey: Journey, gateIds: string[]): string[] {
-  return [...new Set(gateIds)].reduce<string[]>(
-    (kept, id) =>
-      optionsThrough(journey, [...kept, id]).length > 0 ? [...kept, id] : kept,
-    [],
-  );
+export function adviceInputOf(course: Course): AdviceInput {
+  return {
+    ...course,
+    leavingNow: false,
+    clock: clockOf(course),
+  };
+}
+
+/** Keeps the gates that one route can pass together. An earlier one has priority. */
+export function narrowTo(
+  journey: Journey,
+  gateIds: string[],
+): { chosenGateIds: string[]; options: JourneyOption[] } {
+  const chosenGateIds: string[] = [];
+  let { options } = journey;
+  for (const id of new Set(gateIds)) {
+    const through = optionsThrough({ ...journey, options }, [id]);
+    if (through.length > 0) {
+      chosenGateIds.push(id);
+      options = through;
+    }
+  }
+  return { chosenGateIds, options };
 }
 
 function obstacleCount({ visits }: ScoredOption): number {
   return visits.filter(visit => visit.obstacle).length;
 }
 
-/** A chosen gate is kept even when it will be closed, so that the plan can warn. */
-export function routeThrough(
+const isOpen = (option: ScoredOption) => obstacleCount(option) === 0;
+
+/** If none is open, the one with the fewest obstacles, so that the plan can warn. */
+export function bestRoute(
   course: Course,
-  gateIds: string[],
+  shortestFirst: JourneyOption[],
 ): ScoredOption | undefined {
-  const input = adviceInputOf(course, gateIds);
-  return adviseGates(input).best ?? least(scoreOptions(input), obstacleCount);
+  const { journey } = course;
+  const input = adviceInputOf(course);
+  const rank = (options: JourneyOption[]) =>
+    scoreOptions({ ...input, journey: { ...journey, options } });
+  const byDrivingMin = bisector((option: JourneyOption) =>
+    sum(legsOf(journey, option), leg => leg.durationMin),
+  );
+
+  // This runs on every edit of a date. Most options need no score, as their
+  // drive alone takes longer than one of the shortest does with its waits.
+  const toBeat = rank(shortestFirst.slice(0, SHORTEST_FEW)).find(isOpen);
+  const contenders = byDrivingMin.right(
+    shortestFirst,
+    toBeat?.totalMin ?? Infinity,
+  );
+  const ranked = rank(shortestFirst.slice(0, contenders));
+  return ranked.find(isOpen) ?? least(ranked, obstacleCount);
 }
 
 /** For each border on the route, its gate and then every other, closed ones last. */
@@ -68,5 +108,5 @@ export function gateIdsWith(
   gateId: string,
   { course, chosenGateIds }: { course: Course; chosenGateIds: string[] },
 ): string[] {
-  return compatibleGates(course.journey, [gateId, ...chosenGateIds]);
+  return narrowTo(course.journey, [gateId, ...chosenGateIds]).chosenGateIds;
 }

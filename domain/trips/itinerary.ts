@@ -5,7 +5,7 @@ import { legsOf } from '../routes/journey';
 import { joinStretches, joinTolls } from '../routes/outline';
 import type { ScoredOption } from '../routes/scoring';
 import type { Conditions } from './conditions';
-import { compatibleGates, routeThrough } from './gates';
+import { bestRoute, narrowTo } from './gates';
 import { journeyFits, type Journeys } from './journeys';
 import type { Plan } from './plan';
 import { timelineOf, type Course, type Timeline } from './timeline';
@@ -36,11 +36,11 @@ export function itineraryOf(
   course: Course,
   gateIds: string[],
 ): Itinerary | null {
-  const chosenGateIds = compatibleGates(
+  const { chosenGateIds, options } = narrowTo(
     course.journey,
     gateIds.filter(id => course.gates.some(gate => gate.id === id)),
   );
-  const route = routeThrough(course, chosenGateIds);
+  const route = bestRoute(course, options);
   if (!route) {
     return null;
   }
