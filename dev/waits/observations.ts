@@ -1,9 +1,12 @@
 // Builds observations and estimates for tests, counting back from one moment.
+import { range } from 'd3-array';
 import { MINUTE } from '@kervan/domain/time/units';
 import { estimateWait } from '@kervan/domain/waits/estimate';
 import type { GateEstimates } from '@kervan/domain/waits/gateEstimates';
 import type { Observation } from '@kervan/domain/waits/observation';
+import { HOURS_IN_WEEK, type Pattern } from '@kervan/domain/waits/pattern';
 import { seriesKey } from '@kervan/domain/waits/series';
+import { bundledGate } from '../../backend/gates/catalogue';
 
 /** Noon in Serbia on a Tuesday in July. */
 export const NOW = Date.parse('2027-07-13T12:00+02:00');
@@ -44,4 +47,23 @@ export function estimatesFrom(
 ): GateEstimates {
   const key = seriesKey({ gateId, ...CARS_TO_TR });
   return { gateId, waits: { [key]: estimateWait(observations, NOW) } };
+}
+
+/** A gate where cars usually wait an hour, but 20 minutes from 02:00 to 05:00. */
+export function outlookAt(gateId: string, ...observations: Observation[]) {
+  const gate = bundledGate(gateId);
+  const pattern: Pattern = {
+    country: gate.countryA,
+    week: range(HOURS_IN_WEEK).map(hour =>
+      [2, 3, 4].includes(hour % 24) ? 20 : 60,
+    ),
+    errors: { low: Math.log(2 / 3), high: Math.log(5 / 3) },
+    newestAt: NOW,
+  };
+  return {
+    ...CARS_TO_TR,
+    gate,
+    estimates: estimatesFrom(gateId, observations),
+    patterns: { [seriesKey({ gateId, ...CARS_TO_TR })]: pattern },
+  };
 }

@@ -24,7 +24,7 @@ export interface Blend extends Side {
   lowerBound: boolean;
 }
 
-export function newestAt(observations: Observation[]): number {
+export function newestAt(observations: { at: number }[]): number {
   return max(observations, ({ at }) => at) ?? -Infinity;
 }
 

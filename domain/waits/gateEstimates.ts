@@ -8,7 +8,7 @@ import {
   REPORT_COUNTS_FOR,
   type Estimate,
 } from './estimate';
-import { seriesKey, type Series } from './series';
+import { seriesKey, type Queue } from './series';
 
 export const STALE_AFTER = 3 * HOUR;
 
@@ -21,8 +21,6 @@ export type GateEstimates = z.infer<typeof gateEstimatesSchema>;
 
 /** A gate that nobody has ever reported on has no document. */
 export type EstimatesByGate = Record<string, GateEstimates | undefined>;
-
-type Queue = Pick<Series, 'direction' | 'lane'>;
 
 /** The queue's last estimate, however old. */
 export function lastEstimate(

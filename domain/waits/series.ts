@@ -10,6 +10,9 @@ export const seriesSchema = z.object({
 });
 export type Series = z.infer<typeof seriesSchema>;
 
+/** One of the queues at a gate that is already known. */
+export type Queue = Pick<Series, 'direction' | 'lane'>;
+
 /** Such as "kapikule_toTR_car". */
 export function seriesKey({ gateId, direction, lane }: Series): string {
   return `${gateId}_${direction}_${lane}`;
