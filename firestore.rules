@@ -21,6 +21,13 @@ service cloud.firestore {
       return isOwner(userId) && ownProfile().deletionRequestedAt == null;
     }
 
+    // A token keeps its claim for up to an hour, so the profile must agree.
+    function isModerator() {
+      return request.auth != null
+        && request.auth.token.get('moderator', false) == true
+        && ownProfile().role == 'moderator';
+    }
+
     // What is being written
 
     function hasExactly(map, keys) {
@@ -53,6 +60,26 @@ service cloud.firestore {
 
     match /crossings/{gateId} {
       allow read: if true;
+    }
+
+    match /cameras/{cameraId} {
+      allow read: if true;
+    }
+
+    match /estimates/{gateId} {
+      allow read: if true;
+    }
+
+    match /waitHistory/{gateAndDay} {
+      allow get: if true;
+    }
+
+    match /waitPatterns/all {
+      allow get: if true;
+    }
+
+    match /reports/{reportId} {
+      allow read: if resource.data.status == 'visible' || isModerator();
     }
 
     match /countryCosts/{country} {

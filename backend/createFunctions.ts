@@ -2,7 +2,10 @@ import { initializeApp } from 'firebase-admin/app';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { FUNCTIONS_REGION } from '@kervan/domain/call';
 import { accountFunctions } from './accounts/functions';
+import { cameraFunctions } from './cameras/functions';
 import { submissionFunctions } from './submissions/functions';
+import { waitFunctions } from './waits/functions';
+import { waitPublishers } from './waits/publishers';
 
 /** What differs between production and development. The entry point hands it in. */
 export interface Surroundings {
@@ -12,13 +15,15 @@ export interface Surroundings {
   generatedDir: string;
 }
 
-export function createFunctions(_surroundings: Surroundings) {
+export function createFunctions(surroundings: Surroundings) {
   initializeApp();
   // The cap bounds what a flood of calls from guests can cost.
   setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: 20 });
 
   return {
     ...accountFunctions(),
-    ...submissionFunctions({}),
+    ...submissionFunctions(waitPublishers),
+    ...waitFunctions(),
+    ...cameraFunctions(surroundings.fetch),
   };
 }
