@@ -13,6 +13,9 @@ const GATE_POPULATION = 100_000;
 /** One point is worth ten times the population. */
 const POINTS = { whole: 7, beginning: 4, laterWord: 3, typo: 1, ownName: 1 };
 
+const WORDS_FOR_GATE =
+  /\b((sinir|gumruk) kapisi|grenzue?bergang|border crossing)\b/;
+
 interface Name {
   key: string;
   place: FoundPlace;
@@ -120,7 +123,7 @@ export function indexPlaces(towns: GazetteerTown[], gates: Gate[]): PlaceIndex {
 
   return {
     search(query) {
-      const typed = searchKey(query);
+      const typed = searchKey(query).replace(WORDS_FOR_GATE, '').trim();
       const found = new Set([...resembling(typed), ...inProvince(typed)]);
       return [...found].slice(0, MAX_RESULTS);
     },

@@ -14,6 +14,8 @@ const COSTINGS: Record<Lane, string> = {
   bus: 'bus',
   truck: 'truck',
 };
+/** Nobody drives much further, or pays a toll, to gain a minute. */
+const THRIFTY = { use_distance: 0.2, use_tolls: 0.495 };
 const SHAPE_ATTRIBUTES = [
   'shape_attributes.time',
   'shape_attributes.speed_limit',
@@ -56,6 +58,10 @@ const replySchema = z.object({
   ]),
 });
 
+const locatedSchema = z.tuple([
+  z.object({ edges: z.array(z.unknown()).nullish() }),
+]);
+
 /** The heading picks the carriageway, in degrees from north. */
 export type Waypoint = Point & { heading?: number };
 
@@ -82,6 +88,7 @@ export interface PathPiece extends Segment {
 }
 
 export interface Engine {
+  hasRoadNear(point: Point): Promise<boolean>;
   /** Null when no road joins the two points. */
   findPath(query: PathQuery): Promise<PathPiece[] | null>;
 }
@@ -150,6 +157,15 @@ export async function openEngine(
   const actor = new Actor(engineConfig(tileDir, precision));
 
   return {
+    async hasRoadNear({ lat, lng }) {
+      const reply = await actor.locate({
+        locations: [{ lat, lon: lng }],
+        costing: 'auto',
+      });
+      const [{ edges }] = locatedSchema.parse(reply);
+      return Boolean(edges?.length);
+    },
+
     async findPath({ from, to, lane, barriers }) {
       try {
         const reply = await actor.route({
@@ -159,6 +175,7 @@ export async function openEngine(
             heading,
           })),
           costing: COSTINGS[lane],
+          costing_options: { [COSTINGS[lane]]: THRIFTY },
           exclude_polygons: barriers,
           format: 'osrm',
           directions_type: precision === 'street' ? 'maneuvers' : 'none',

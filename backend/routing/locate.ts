@@ -23,15 +23,13 @@ export function failure(
   return { ok: false, reason, subject };
 }
 
-function locate(roads: Roads, place: Place): Located | null {
+async function locate(roads: Roads, place: Place): Promise<Located | null> {
   const country = roads.countryAt(place);
   if (!country) {
     return null;
   }
-  const access = roads.accessTo(place, country);
-  return kmBetween(place, access) > roads.reachKm
-    ? null
-    : { ...place, country, access };
+  const access = await roads.accessTo(place, country);
+  return access && { ...place, country, access };
 }
 
 /** A gate chosen as a place lies on the border, so it is put on the side of its neighbour. */
@@ -44,7 +42,7 @@ function onSideOf(neighbour: Located, place: Located): Located {
   }
   const controlsTo = (side: 'countryA' | 'countryB') =>
     Math.min(
-      ...gateSequences(bundledGates, neighbour.country, gate[side]).map(
+      ...gateSequences(neighbour.country, gate[side]).map(
         ({ length }) => length,
       ),
     );
@@ -57,17 +55,17 @@ function onSideOf(neighbour: Located, place: Located): Located {
   };
 }
 
-export function hopsOf(
+export async function hopsOf(
   roads: Roads,
   { origin, stops, destination }: JourneyRequest,
-): Hop[] | RoutingFailure {
+): Promise<Hop[] | RoutingFailure> {
   const places = [origin, ...stops, destination];
   if (places.every(place => kmBetween(origin, place) < SAME_PLACE_KM)) {
     return failure('samePlace', destination.label);
   }
   const located: Located[] = [];
   for (const place of places) {
-    const found = locate(roads, place);
+    const found = await locate(roads, place);
     if (!found) {
       return failure('outsideArea', place.label);
     }

@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 import type { Mark } from '@kervan/domain/routes/route';
-import { pointAlong } from './geometry';
+import { pointAlong, type Segment } from './geometry';
 import type { Piece } from './track';
 
 /** A piece with the distance and time at which it begins. */
@@ -17,16 +17,17 @@ export function withMarks<T extends Piece>(pieces: T[]): (T & Mark)[] {
   });
 }
 
-export function cutUp(piece: MarkedPiece, longestKm: number): MarkedPiece[] {
+/** A short length of a piece. */
+export type Sample = Segment & Mark & { km: number };
+
+export function cutUp(piece: MarkedPiece, longestKm: number): Sample[] {
   const count = Math.ceil(piece.km / longestKm);
   const km = piece.km / count;
   const minutes = piece.minutes / count;
   return range(count).map(index => ({
-    ...piece,
     from: pointAlong(piece, index / count),
     to: pointAlong(piece, (index + 1) / count),
     km,
-    minutes,
     atKm: piece.atKm + index * km,
     atMin: piece.atMin + index * minutes,
   }));

@@ -1,11 +1,10 @@
 // Finds every sensible set of gates for a trip, hop by hop.
-import { groups, min, pairs, sort, sum } from 'd3-array';
+import { cross, groups, min, pairs, sort, sum } from 'd3-array';
 import { kmBetween } from '@kervan/domain/geo';
 import type {
   JourneyReply,
   JourneyRequest,
 } from '@kervan/domain/routes/requests';
-import { bundledGates } from '../gates/catalogue';
 import { journeyOf, type FoundLeg } from './legs';
 import { failure, hopsOf, type Hop } from './locate';
 import { gateSequences, type GatePass } from './regions';
@@ -60,7 +59,7 @@ async function waysOver(
     };
   };
   const sketches = rivals(
-    gateSequences(bundledGates, from.country, to.country).map(sketchOf),
+    gateSequences(from.country, to.country).map(sketchOf),
     required,
   ).flatMap(alike =>
     within(alike, LONGEST_DETOUR_KM, ({ straightKm }) => straightKm),
@@ -77,12 +76,12 @@ async function waysOver(
 }
 
 /** The quickest ways, and beyond those the quickest through each remaining gate. */
-function shortlist(ways: Way[]): Way[] {
+function shortlist(ways: Way[], limit: number): Way[] {
   const sensible = within(ways, LONGEST_DETOUR_MIN, ({ minutes }) => minutes);
   const offered = new Set<string>();
   return sort(sensible, ({ minutes }) => minutes).filter(
     ({ gateIds }, rank) => {
-      const kept = rank < MAX_OPTIONS || gateIds.some(id => !offered.has(id));
+      const kept = rank < limit || gateIds.some(id => !offered.has(id));
       gateIds.forEach(id => offered.add(id));
       return kept;
     },
@@ -97,12 +96,32 @@ function followedBy(before: Way, after: Way): Way {
   };
 }
 
+/** Of all pairs from two shortlists, only these can make the next shortlist. */
+function promisingPairs(ways: Way[], onward: Way[], limit: number): Way[] {
+  return ways.flatMap((way, rank) => {
+    const partners =
+      rank === 0 ? onward : onward.slice(0, Math.ceil(limit / (rank + 1)));
+    return partners.map(next => followedBy(way, next));
+  });
+}
+
+function extended(ways: Way[], onward: Way[], required: string[]): Way[] {
+  // Every subset of the required gates has its own shortlist.
+  const limit = MAX_OPTIONS / 2 ** required.length;
+  const shortlists = (all: Way[]) =>
+    rivals(all, required).map(alike => shortlist(alike, limit));
+  const joined = cross(shortlists(ways), shortlists(onward), (before, after) =>
+    promisingPairs(before, after, limit),
+  );
+  return shortlists(joined.flat()).flat();
+}
+
 export async function planJourney(
   roads: Roads,
   findLeg: LegFinder,
   request: JourneyRequest,
 ): Promise<JourneyReply> {
-  const hops = hopsOf(roads, request);
+  const hops = await hopsOf(roads, request);
   if ('reason' in hops) {
     return hops;
   }
@@ -113,10 +132,7 @@ export async function planJourney(
     if (onward.length === 0) {
       return failure('noRoute', hop[1].label);
     }
-    const joined = ways.flatMap(way =>
-      onward.map(next => followedBy(way, next)),
-    );
-    ways = rivals(joined, request.gateIds).flatMap(shortlist);
+    ways = extended(ways, onward, request.gateIds);
   }
 
   for (const gateId of request.gateIds) {

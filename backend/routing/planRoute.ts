@@ -9,7 +9,6 @@ import type {
   Route,
   RouteOutline,
 } from '@kervan/domain/routes/route';
-import { bundledGates } from '../gates/catalogue';
 import { journeyOf, summarise, thinned, type FoundLeg } from './legs';
 import { failure, hopsOf, type Hop } from './locate';
 import { withMarks } from './marks';
@@ -36,8 +35,8 @@ function legEndsOf(
     return gateIds.length === 0 ? [] : null;
   }
   const [from, to] = hop;
-  const fitting = gateSequences(bundledGates, from.country, to.country).filter(
-    passes => passes.every(({ gate }, index) => gate.id === gateIds[index]),
+  const fitting = gateSequences(from.country, to.country).filter(passes =>
+    passes.every(({ gate }, index) => gate.id === gateIds[index]),
   );
   // The longest fit, because a gate on an open border can also be done without.
   const [passes] = sort(fitting, ({ length }) => -length);
@@ -120,7 +119,7 @@ export async function planRoute(
   townsAlong: TownsAlong,
   request: RouteRequest,
 ): Promise<RouteReply> {
-  const hops = hopsOf(roads, request);
+  const hops = await hopsOf(roads, request);
   if ('reason' in hops) {
     return hops;
   }

@@ -1,5 +1,6 @@
 // Which sets of gates can lead from one country to another. The gates divide
 // the map into regions, and a sensible trip never returns to one that it left.
+import { cross, group } from 'd3-array';
 import type { Country } from '@kervan/domain/countries';
 import {
   directionSchema,
@@ -7,6 +8,7 @@ import {
   type Direction,
   type Gate,
 } from '@kervan/domain/gates/gate';
+import { bundledGates } from '../gates/catalogue';
 
 type Region = 'west' | 'RO' | 'BG and GR' | 'RS' | 'MK' | 'TR';
 
@@ -24,53 +26,48 @@ const REGIONS: Partial<Record<Country, Region>> = {
   TR: 'TR',
 };
 
-/** Romania's borders have no passport control, so any road over them will do. */
-const OPEN_BORDERS: Partial<Record<Region, Region[]>> = {
-  west: ['RO'],
-  RO: ['west', 'BG and GR'],
-  'BG and GR': ['RO'],
-};
+const SCHENGEN: Region[] = ['west', 'RO', 'BG and GR'];
 
-function regionOf(country: Country): Region {
+function isOpenBorder(from: Region, to: Region): boolean {
+  return SCHENGEN.includes(from) && SCHENGEN.includes(to);
+}
+
+export function regionOf(country: Country): Region {
   return REGIONS[country] ?? 'west';
 }
 
 export function withoutPassportControl(from: Country, to: Country): boolean {
-  return (
-    from === to ||
-    [from, to].every(country => regionOf(country) in OPEN_BORDERS)
-  );
+  return from === to || isOpenBorder(regionOf(from), regionOf(to));
 }
 
-export function gateSequences(
-  gates: Gate[],
-  from: Country,
-  to: Country,
+const passesOutOf = group(
+  cross(bundledGates, directionSchema.options, (gate, direction) => ({
+    gate,
+    direction,
+  })),
+  ({ gate, direction }) => regionOf(sidesOf(gate, direction).from),
+  ({ gate, direction }) => regionOf(sidesOf(gate, direction).to),
+);
+
+function sequencesBetween(
+  here: Region,
+  goal: Region,
+  visited: Region[],
 ): GatePass[][] {
-  const passes = gates.flatMap(gate =>
-    directionSchema.options.map(direction => ({
-      pass: { gate, direction },
-      ...sidesOf(gate, direction),
-    })),
-  );
-
-  function onwardFrom(here: Region, visited: Region[]): GatePass[][] {
-    if (here === regionOf(to)) {
-      return [[]];
-    }
-    if (visited.includes(here)) {
-      return [];
-    }
-    const beyond = (next: Region) => onwardFrom(next, [...visited, here]);
-    return [
-      ...passes
-        .filter(way => regionOf(way.from) === here)
-        .flatMap(way =>
-          beyond(regionOf(way.to)).map(rest => [way.pass, ...rest]),
-        ),
-      ...(OPEN_BORDERS[here] ?? []).flatMap(beyond),
-    ];
+  if (here === goal) {
+    return [[]];
   }
+  if (visited.includes(here)) {
+    return [];
+  }
+  return [...(passesOutOf.get(here) ?? [])].flatMap(([next, passes]) => {
+    const onward = sequencesBetween(next, goal, [...visited, here]);
+    const byGate = cross(passes, onward, (pass, rest) => [pass, ...rest]);
+    // Any road will do over a border without passport control.
+    return isOpenBorder(here, next) ? [...byGate, ...onward] : byGate;
+  });
+}
 
-  return onwardFrom(regionOf(from), []);
+export function gateSequences(from: Country, to: Country): GatePass[][] {
+  return sequencesBetween(regionOf(from), regionOf(to), []);
 }

@@ -10,6 +10,9 @@ import { openEngine, type Engine, type Ring } from './engine';
 import { readGenerated, ROADS, tilesIn, type Link } from './generated';
 import { pointAlong, project, type Segment } from './geometry';
 
+/** A place further than this from the default network is outside the covered area. */
+const REACH_KM = 100;
+
 /** Null at sea and in countries that Kervan does not cover. */
 export type CountryFinder = (point: Point) => Country | null;
 
@@ -19,12 +22,10 @@ type RoadFacts = Partial<Pick<Link, 'road' | 'motorway' | 'toll'>> & {
 };
 
 interface Network {
-  /** A place further than this from a road is outside the covered area. */
-  reachKm: number;
   /** What keeps a leg from passing a gate. The default network has a gap at each. */
   barriers: Ring[];
-  /** Where to start looking for a road from this place. */
-  accessTo(place: Point, country: Country): Point;
+  /** Where to start looking for a road from this place. Null if none is in reach. */
+  accessTo(place: Point, country: Country): Promise<Point | null>;
   /** What is known of a piece beyond what the engine says. */
   describe(piece: Segment): RoadFacts;
 }
@@ -45,23 +46,24 @@ export async function openCountryFinder(): Promise<CountryFinder> {
 // adds no vignette. For the same reason a place joins a road in its own country.
 function defaultNetwork(links: Link[]): Network {
   const nodeKey = ({ lat, lng }: Point) =>
-    `${lat.toFixed(5)} ${lng.toFixed(5)}`;
+    `${Math.round(lat * 1e6)} ${Math.round(lng * 1e6)}`;
   const linksAt = rollup(
     links.flatMap(link => [link.from, link.to].map(node => ({ node, link }))),
     ends => ends.map(({ link }) => link),
     ({ node }) => nodeKey(node),
   );
   return {
-    reachKm: 100,
     barriers: [],
-    accessTo(place, country) {
+    async accessTo(place, country) {
       const nearest = least(
         links.filter(link => link.country === country),
         link => project(place, link).awayKm,
       );
-      return nearest
-        ? pointAlong(nearest, project(place, nearest).fraction)
-        : place;
+      if (!nearest) {
+        return null;
+      }
+      const { fraction, awayKm } = project(place, nearest);
+      return awayKm > REACH_KM ? null : pointAlong(nearest, fraction);
     },
     describe(piece) {
       const middle = pointAlong(piece, 0.5);
@@ -76,17 +78,15 @@ function defaultNetwork(links: Link[]): Network {
       if (!link) {
         throw new Error(`${ROADS.name} has no links.`);
       }
-      const { country, bend, road, motorway, toll } = link;
-      return { country, bend, road, motorway, toll };
+      return link;
     },
   };
 }
 
-function realNetwork(countryAt: CountryFinder): Network {
+function realNetwork(engine: Engine, countryAt: CountryFinder): Network {
   return {
-    reachKm: 25,
     barriers: bundledGates.map(barrierAt),
-    accessTo: place => place,
+    accessTo: async place => ((await engine.hasRoadNear(place)) ? place : null),
     describe: piece => ({ country: countryAt(piece.to), bend: 1 }),
   };
 }
@@ -98,6 +98,8 @@ export async function openRoads(generatedDir: string): Promise<Roads> {
     openCountryFinder(),
   ]);
   const network =
-    precision === 'street' ? realNetwork(countryAt) : defaultNetwork(links);
+    precision === 'street'
+      ? realNetwork(engine, countryAt)
+      : defaultNetwork(links);
   return { ...network, precision, engine, countryAt };
 }

@@ -7,6 +7,8 @@ import type { MarkedPiece } from './marks';
 
 /** A town this close has been reached, and the next one is named. */
 const IN_TOWN_KM = 5;
+/** The approach to a gate is shorter, and gets no step of its own. */
+const SHORTEST_STEP_KM = 3;
 
 export type RoutePiece = MarkedPiece & {
   /** What lies at its start, where a leg begins. */
@@ -57,7 +59,7 @@ export function stepsOf(pieces: RoutePiece[], outline: RouteOutline): Step[] {
     }
     const changed =
       piece.road !== previous.road || townAfter(piece) !== previous.towards;
-    return changed && piece.km > 1 ? { kind: 'follow' } : null;
+    return changed && piece.km > SHORTEST_STEP_KM ? { kind: 'follow' } : null;
   }
 
   const steps: Step[] = [];

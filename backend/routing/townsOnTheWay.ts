@@ -1,13 +1,15 @@
 import { greatest, groups } from 'd3-array';
 import type { Mark } from '@kervan/domain/routes/route';
-import { indexByPosition } from '../places/nearby';
+import { spatialIndexOf } from '../places/nearby';
 import type { GazetteerTown } from './generated';
-import { pointAlong, project } from './geometry';
+import { project, type Segment } from './geometry';
 import type { MarkedPiece } from './marks';
 
 /** Large enough to have a hotel. */
 const SMALLEST_POPULATION = 8000;
 const BESIDE_THE_ROAD_KM = 10;
+/** Covers that distance as far north as Denmark. */
+const BOX_MARGIN_DEGREES = 0.17;
 const SPACING_KM = 60;
 
 export type TownPassed = Mark & { town: GazetteerTown };
@@ -15,17 +17,25 @@ export type TownsAlong = (pieces: MarkedPiece[]) => TownPassed[];
 
 /** Finds the largest town beside each part of a leg. */
 export function townFinder(gazetteer: GazetteerTown[]): TownsAlong {
-  const nearby = indexByPosition(
-    gazetteer.filter(town => town.population >= SMALLEST_POPULATION),
+  const towns = gazetteer.filter(
+    town => town.population >= SMALLEST_POPULATION,
   );
+  const index = spatialIndexOf(towns);
+  const inBoxAround = ({ from, to }: Segment) =>
+    index
+      .range(
+        Math.min(from.lng, to.lng) - BOX_MARGIN_DEGREES,
+        Math.min(from.lat, to.lat) - BOX_MARGIN_DEGREES,
+        Math.max(from.lng, to.lng) + BOX_MARGIN_DEGREES,
+        Math.max(from.lat, to.lat) + BOX_MARGIN_DEGREES,
+      )
+      .map(found => towns[found])
+      .filter(town => town !== undefined);
 
   return pieces => {
     const closest = new Map<GazetteerTown, TownPassed & { awayKm: number }>();
     for (const piece of pieces) {
-      for (const town of nearby(
-        pointAlong(piece, 0.5),
-        piece.km / 2 + BESIDE_THE_ROAD_KM,
-      )) {
+      for (const town of inBoxAround(piece)) {
         const { fraction, awayKm } = project(town, piece);
         if (
           town.country === piece.country &&

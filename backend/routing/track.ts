@@ -7,7 +7,8 @@ import type { Town } from '@kervan/domain/routes/route';
 import { laneOf, type VehicleClass } from '@kervan/domain/vehicle';
 import { entranceOf, exitOf, headingThrough } from './barriers';
 import type { PathPiece, Waypoint } from './engine';
-import { withoutPassportControl, type GatePass } from './regions';
+import { pointAlong } from './geometry';
+import { regionOf, withoutPassportControl, type GatePass } from './regions';
 import type { Roads } from './roads';
 
 export interface Piece extends PathPiece {
@@ -32,6 +33,7 @@ const CRUISING_KMH: Record<VehicleClass, number> = {
 const OFF_NETWORK = { bend: 1.3, kmh: 50 };
 /** A gap up to this is a forecourt or a drive, and is not called estimated. */
 const AT_THE_ROAD_KM = 0.2;
+const LOCAL_TRIP = { longestKm: 60, largestBend: 2.5 };
 const SAME_SPOT_KM = 0.02;
 /** A road along a border can seem to lie beyond it for about this long. */
 const BORDER_BLUR_KM = 5;
@@ -107,6 +109,29 @@ function connector(
   };
 }
 
+function acrossCountry(start: Terminal, finish: Terminal): Piece[] {
+  const middle = pointAlong({ from: start.point, to: finish.point }, 0.5);
+  return [
+    connector(start.point, middle, start),
+    connector(middle, finish.point, finish),
+  ];
+}
+
+/** Neighbouring villages have a road between them, even where the network knows none. */
+function lacksLocalRoad(
+  start: Terminal,
+  finish: Terminal,
+  track: Piece[],
+): boolean {
+  const straightKm = kmBetween(start.point, finish.point);
+  return (
+    straightKm < LOCAL_TRIP.longestKm &&
+    regionOf(start.country) === regionOf(finish.country) &&
+    track.some(({ estimated }) => estimated) &&
+    sum(track, ({ km }) => km) > straightKm * LOCAL_TRIP.largestBend
+  );
+}
+
 /** Null if the path slips over a controlled border by a gate that Kervan does not know. */
 function piecesOf(
   roads: Roads,
@@ -118,8 +143,8 @@ function piecesOf(
   let country = startCountry;
   let abroadKm = 0;
   for (const piece of path) {
-    const { bend, ...facts } = roads.describe(piece);
-    const km = kmBetween(piece.from, piece.to) * bend;
+    const facts = roads.describe(piece);
+    const km = kmBetween(piece.from, piece.to) * facts.bend;
     const minutes = Math.max(
       piece.minutes,
       (km / CRUISING_KMH[vehicleClass]) * 60,
@@ -129,7 +154,19 @@ function piecesOf(
     } else {
       abroadKm += km;
     }
-    pieces.push({ ...piece, ...facts, km, minutes, country, estimated: false });
+    pieces.push({
+      from: piece.from,
+      to: piece.to,
+      limitKmh: piece.limitKmh,
+      manoeuvre: piece.manoeuvre,
+      road: facts.road ?? piece.road,
+      motorway: facts.motorway ?? piece.motorway,
+      toll: facts.toll ?? piece.toll,
+      km,
+      minutes,
+      country,
+      estimated: false,
+    });
   }
   return abroadKm > BORDER_BLUR_KM ? null : pieces;
 }
@@ -143,14 +180,8 @@ export async function findTrack(
   const start = terminalOf(roads, from, 'start');
   const finish = terminalOf(roads, to, 'finish');
 
-  // Neighbouring villages are nearer to each other than to the network.
-  const accessKm = sum([start, finish], ({ point, waypoint }) =>
-    kmBetween(point, waypoint),
-  );
-  const sameRoadEnd = kmBetween(start.waypoint, finish.waypoint) < SAME_SPOT_KM;
-  const nearer = kmBetween(start.point, finish.point) <= accessKm;
-  if (start.country === finish.country && (nearer || sameRoadEnd)) {
-    return [connector(start.point, finish.point, finish)];
+  if (kmBetween(start.waypoint, finish.waypoint) < SAME_SPOT_KM) {
+    return acrossCountry(start, finish);
   }
 
   const path = await roads.engine.findPath({
@@ -165,9 +196,13 @@ export async function findTrack(
   if (!path || !pieces || !first || !last) {
     return null;
   }
-  return [
+  const track = [
     connector(start.point, first.from, start),
     ...pieces,
     connector(last.to, finish.point, finish),
   ];
+  return roads.precision === 'approximate' &&
+    lacksLocalRoad(start, finish, track)
+    ? acrossCountry(start, finish)
+    : track;
 }

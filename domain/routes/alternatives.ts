@@ -1,12 +1,14 @@
 // Picks, from hundreds of ranked options, the few that are worth showing.
 import type { Country } from '../countries';
-import { borderOf, sidesOf } from '../gates/gate';
+import { sidesOf } from '../gates/gate';
 import { legsOf, type Journey } from './journey';
-import { countriesOf } from './outline';
+import { countriesOf, joinStretches } from './outline';
 import type { GateVisit, ScoredOption } from './scoring';
 
 /** A corridor that takes this many times as long as the best is no real choice. */
 const SLOWEST_CORRIDOR = 1.3;
+const MAX_CORRIDORS = 5;
+const FAR_KM = 150;
 
 export interface Corridor extends ScoredOption {
   countries: Country[];
@@ -14,25 +16,31 @@ export interface Corridor extends ScoredOption {
   via: Country[];
 }
 
-/** The best option, then each one that crosses a border which none before it does. */
+/** The best option, then those that go far through a country where none before does. */
 export function corridorsOf(
   journey: Journey,
   ranked: ScoredOption[],
 ): Corridor[] {
   const slowestMin = (ranked[0]?.totalMin ?? 0) * SLOWEST_CORRIDOR;
-  const crossed = new Set<string>();
+  const crossed = new Set<Country>();
   const corridors: Omit<Corridor, 'via'>[] = [];
-  for (const scored of ranked.filter(
-    ({ totalMin }) => totalMin <= slowestMin,
-  )) {
-    const borders = scored.visits.map(({ gate }) => borderOf(gate));
-    if (corridors.length === 0 || borders.some(id => !crossed.has(id))) {
-      borders.forEach(id => crossed.add(id));
-      const legs = legsOf(journey, scored.option);
-      corridors.push({
-        ...scored,
-        countries: countriesOf(legs.flatMap(leg => leg.stretches)),
-      });
+  for (const scored of ranked) {
+    if (scored.totalMin > slowestMin || corridors.length === MAX_CORRIDORS) {
+      break;
+    }
+    const stretches = joinStretches(
+      legsOf(journey, scored.option).flatMap(leg => leg.stretches),
+    );
+    const fresh = stretches.filter(
+      ({ country, km }) => km >= FAR_KM && !crossed.has(country),
+    );
+    if (corridors.length === 0 || fresh.length > 0) {
+      const countries = countriesOf(stretches);
+      // Driving further in a country of the best option is only another gate.
+      (corridors.length === 0 ? countries : countriesOf(fresh)).forEach(
+        country => crossed.add(country),
+      );
+      corridors.push({ ...scored, countries });
     }
   }
   return corridors.map(corridor => ({

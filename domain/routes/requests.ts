@@ -8,7 +8,7 @@ import { routeSchema, townSchema } from './route';
 
 export const MAX_STOPS = 20;
 export const MAX_QUERY_LENGTH = 80;
-export const MAX_REQUIRED_GATES = 6;
+export const MAX_REQUIRED_GATES = 4;
 const MAX_GATES_BETWEEN_STOPS = 5;
 
 export const journeyRequestSchema = z.object({

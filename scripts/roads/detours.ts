@@ -1,7 +1,8 @@
 // Each gate's usual extra driving against its border's main gate.
-import { least } from 'd3-array';
+import { sort } from 'd3-array';
 import { borderOf, type BorderId, type Gate } from '@kervan/domain/gates/gate';
 import type { Detour } from '@kervan/domain/routes/detour';
+import { optionsThrough, type Journey } from '@kervan/domain/routes/journey';
 import { outlineOf } from '@kervan/domain/routes/outline';
 import { bundledGates } from '../../backend/gates/catalogue';
 import { openPlaces } from '../../backend/places/places';
@@ -18,6 +19,11 @@ const USUAL_TRIPS: Partial<Record<BorderId, { from: string; to: string }>> = {
   'GR-TR': { from: 'Thessaloníki', to: 'İstanbul' },
 };
 
+function quickestThrough(journey: Journey, gate: Gate) {
+  const [option] = optionsThrough(journey, [gate.id]);
+  return option && outlineOf(journey, option);
+}
+
 /** A gate that the built roads don't reach, as in a small extract, gets no figure. */
 export async function measureDetours(generatedDir: string): Promise<Detour[]> {
   const routing = openRouting(generatedDir);
@@ -31,38 +37,44 @@ export async function measureDetours(generatedDir: string): Promise<Detour[]> {
     return found;
   }
 
-  async function drive(from: string, to: string, gate: Gate) {
+  async function detoursAt(
+    border: string,
+    trip: Pick<Detour, 'from' | 'to'>,
+  ): Promise<Detour[]> {
     const reply = await routing.planJourney({
-      origin: await town(from),
-      destination: await town(to),
+      origin: await town(trip.from),
+      destination: await town(trip.to),
       stops: [],
       vehicleClass: 'car',
-      gateIds: [gate.id],
+      gateIds: [],
     });
-    const quickest = reply.ok ? reply.journey.options[0] : undefined;
-    return reply.ok && quickest ? outlineOf(reply.journey, quickest) : null;
-  }
-
-  async function detourOf(gate: Gate): Promise<Detour[]> {
-    const trip = USUAL_TRIPS[borderOf(gate)];
-    const neighbours = bundledGates.filter(
-      other => borderOf(other) === borderOf(gate),
+    const [main, ...others] = sort(
+      bundledGates.filter(gate => borderOf(gate) === border),
+      ({ rank }) => rank,
     );
-    const main = least(neighbours, ({ rank }) => rank) ?? gate;
-    if (!trip || main === gate) {
+    if (!reply.ok || !main) {
       return [];
     }
-    const here = await drive(trip.from, trip.to, gate);
-    const usual = await drive(trip.from, trip.to, main);
-    if (!here || !usual) {
-      return [];
-    }
-    const extraKm = Math.round(here.distanceKm - usual.distanceKm);
-    const extraMin = Math.round(here.durationMin - usual.durationMin);
-    return [
-      { gateId: gate.id, mainGateId: main.id, ...trip, extraKm, extraMin },
-    ];
+    const usual = quickestThrough(reply.journey, main);
+    return others.flatMap(gate => {
+      const here = quickestThrough(reply.journey, gate);
+      if (!here || !usual) {
+        return [];
+      }
+      const extraKm = Math.round(here.distanceKm - usual.distanceKm);
+      const extraMin = Math.round(here.durationMin - usual.durationMin);
+      return {
+        gateId: gate.id,
+        mainGateId: main.id,
+        ...trip,
+        extraKm,
+        extraMin,
+      };
+    });
   }
 
-  return (await Promise.all(bundledGates.map(detourOf))).flat();
+  const borders = Object.entries(USUAL_TRIPS);
+  return (
+    await Promise.all(borders.map(([border, trip]) => detoursAt(border, trip)))
+  ).flat();
 }
