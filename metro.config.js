@@ -1,11 +1,25 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Large, rewritten while Metro runs, and never imported by the app.
+const builtFolders = [
+  'build',
+  'backend/generated',
+  'backend/lib',
+  'dev/functions/lib',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function everythingIn(folder) {
+  const escaped = path.join(__dirname, folder).replace(/[^\w/]/g, '\\$&');
+  return new RegExp(`^${escaped}($|[/\\\\])`);
+}
+
+const defaults = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaults, {
+  resolver: {
+    blockList: builtFolders
+      .map(everythingIn)
+      .concat(defaults.resolver.blockList),
+  },
+});
