@@ -105,6 +105,23 @@ service cloud.firestore {
       allow get: if isOwner(userId);
       allow update: if mayWrite(userId) && changesOnlyOwnFields(request.resource.data);
 
+      match /routes/{routeId} {
+        function isSavedRoute(saved) {
+          return hasExactly(saved, ['name', 'gateId', 'route', 'createdAt'])
+            && isText(saved.name, 80)
+            && saved.name.trim().size() > 0
+            && (saved.gateId == null || isText(saved.gateId, 40))
+            && saved.route.polyline is string
+            && saved.route.distanceKm is number
+            && saved.route.durationMin is number
+            && saved.createdAt is int;
+        }
+
+        allow read: if isOwner(userId);
+        allow create, update: if mayWrite(userId) && isSavedRoute(request.resource.data);
+        allow delete: if mayWrite(userId);
+      }
+
       // A banned driver may submit, so that the verdict can tell them until when.
       match /submissions/{submissionId} {
         function namesQueue(payload) {

@@ -3,6 +3,7 @@ import { setGlobalOptions } from 'firebase-functions/options';
 import { FUNCTIONS_REGION } from '@kervan/domain/call';
 import { accountFunctions } from './accounts/functions';
 import { cameraFunctions } from './cameras/functions';
+import { routingFunctions } from './routing/functions';
 import { submissionFunctions } from './submissions/functions';
 import { waitFunctions } from './waits/functions';
 import { waitPublishers } from './waits/publishers';
@@ -22,6 +23,7 @@ export function createFunctions(surroundings: Surroundings) {
 
   return {
     ...accountFunctions(),
+    ...routingFunctions(surroundings.generatedDir),
     ...submissionFunctions(waitPublishers),
     ...waitFunctions(),
     ...cameraFunctions(surroundings.fetch),
