@@ -20,7 +20,8 @@ const TURNED_BACK_KM = 1.5;
 const FALSE_START_KM = 1;
 /** The speed assumed for open road that was driven without a fix. */
 const OPEN_ROAD_KMH = 70;
-const LONGEST_BLIND_END = { time: 10 * MINUTE, shareOfWait: 0.05 };
+/** The longest gap in the fixes within which a wait may begin or end. */
+const LONGEST_GAP = { time: 10 * MINUTE, shareOfWait: 0.05 };
 
 const drivingTime = (km: number) => Math.round((km / OPEN_ROAD_KMH) * HOUR);
 
@@ -29,8 +30,8 @@ function abandon({ series }: QueueTimer, reason: AbandonReason): QueueTimer {
 }
 
 function watch(timer: Watching, fix: Fix, place: Whereabouts): QueueTimer {
-  if (!timer.motion) {
-    return { ...timer, motion: motionFrom(fix) };
+  if (!timer.motion || fix.at - timer.motion.last.at > LONGEST_GAP.time) {
+    return { ...timer, motion: motionFrom(fix), seenDriving: false };
   }
   const motion = moveTo(timer.motion, fix);
   const joinedQueue =
@@ -79,7 +80,7 @@ function exitTime({ motion }: Queueing, fix: Fix, place: Whereabouts): number {
 /** Whether the exit fell in too long a gap to say when it was passed. */
 function missedTheEnd(timer: Queueing, fix: Fix, place: Whereabouts): boolean {
   const endedAt = exitTime(timer, fix, place);
-  const { time, shareOfWait } = LONGEST_BLIND_END;
+  const { time, shareOfWait } = LONGEST_GAP;
   const allowed = Math.max(time, shareOfWait * (endedAt - timer.startedAt));
   return endedAt - timer.motion.last.at > allowed;
 }
