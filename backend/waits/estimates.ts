@@ -17,21 +17,30 @@ import { observationsFrom, observedSince } from './observations';
 import { storeNewest } from './storeNewest';
 
 /** More would hardly move a median, and each one is a read that is paid for. */
-const MOST_READ = { reports: 50, measurements: 50, forTrend: 20 };
+const MOST_READ = 50;
 
 const estimatesIn = (db: Firestore) => db.collection('estimates');
 
+async function readRecent(db: Firestore, series: Series, now: number) {
+  const since = now - STALE_AFTER - TREND_GAP.most;
+  const recent = observedSince(db, series, since).limit(MOST_READ);
+  const newest = await recent.get();
+  if (newest.size < MOST_READ) {
+    return [newest];
+  }
+  // A flood of one kind must not crowd out the other, or the hour before.
+  const reports = newest.docs.filter(doc => doc.get('kind') === 'report');
+  const rarerKinds =
+    reports.length > MOST_READ / 2 ? ['timing', 'sensor'] : ['report'];
+  return Promise.all([
+    newest,
+    recent.where('kind', 'in', rarerKinds).get(),
+    recent.where('at', '<=', now - TREND_GAP.least).get(),
+  ]);
+}
+
 async function deriveEstimate(db: Firestore, series: Series, now: number) {
-  const recent = observedSince(db, series, now - STALE_AFTER - TREND_GAP.most);
-  // Apart, so that a flood of one kind cannot crowd out the others.
-  const queries = [
-    recent.where('kind', '==', 'report').limit(MOST_READ.reports),
-    recent
-      .where('kind', 'in', ['timing', 'sensor'])
-      .limit(MOST_READ.measurements),
-    recent.where('at', '<=', now - TREND_GAP.least).limit(MOST_READ.forTrend),
-  ];
-  const results = await Promise.all(queries.map(query => query.get()));
+  const results = await readRecent(db, series, now);
   const observations = observationsFrom(...results);
   // What came in since this invocation began must count too.
   const asOf = Math.max(now, newestAt(observations));
