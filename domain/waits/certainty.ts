@@ -4,9 +4,10 @@ import type { Confidence, WaitRange } from './expectedWait';
 import { clearlyDiffer, fromScale, toScale } from './scale';
 
 // On the scale of scale.ts. Around an hour, they are 44 to 80 minutes for a
-// measurement and 19 to 134 for a single report.
+// measurement and 13 to 161 for a single report: two drivers who report together
+// typically differ by an hour.
 const MEASUREMENT_NOISE = 0.2;
-const REPORT_NOISE = 0.6;
+const REPORT_NOISE = 0.75;
 const DRIVERS_FOR_HIGH_CONFIDENCE = 3;
 
 export function noiseOf({ measured, counted }: Blend): number {
