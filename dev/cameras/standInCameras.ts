@@ -10,13 +10,19 @@ import { LOOPBACK } from '../stack/stacks';
 import { drawQueue } from './drawQueue';
 
 const FRAME_SECONDS = 5;
+/** A prime, so that checks a round time apart do not meet the same picture. */
+const PICTURES = 11;
 
-function picture(seed: number, madeAt: number) {
+const drawn: Buffer[] = [];
+
+function picture(frame: number, madeAt: number) {
+  const seed = frame % PICTURES;
+  const body = (drawn[seed] ??= drawQueue(seed));
   const headers = {
     'content-type': 'image/png',
     'last-modified': new Date(madeAt).toUTCString(),
   };
-  return { headers, body: drawQueue(seed) };
+  return { headers, body };
 }
 
 function playlist(...lines: string[]) {
