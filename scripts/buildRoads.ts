@@ -22,6 +22,10 @@ async function build(extract: string | undefined, options: { default?: true }) {
   if (extract && options.default) {
     throw new Error('Give either an extract or --default.');
   }
+  // Valhalla tells the format by the name.
+  if (extract && !/\.(pbf|osm)$/.test(extract)) {
+    throw new Error(`The name of ${extract} must end in .osm.pbf or .osm.`);
+  }
   if (extract && !existsSync(extract)) {
     throw new Error(`There is no file ${extract}.`);
   }

@@ -16,6 +16,10 @@ export interface Corridor extends ScoredOption {
   via: Country[];
 }
 
+function directionsOf({ visits }: ScoredOption): number {
+  return new Set(visits.map(({ direction }) => direction)).size;
+}
+
 /** The best option, then those that go far through a country where none before does. */
 export function corridorsOf(
   journey: Journey,
@@ -34,8 +38,10 @@ export function corridorsOf(
     const fresh = stretches.filter(
       ({ country, km }) => km >= FAR_KM && !crossed.has(country),
     );
-    if (corridors.length === 0 || fresh.length > 0) {
-      const countries = countriesOf(stretches);
+    const countries = countriesOf(stretches);
+    const doublesBack =
+      directionsOf(scored) > directionsOf(ranked[0] ?? scored);
+    if (corridors.length === 0 || (fresh.length > 0 && !doublesBack)) {
       // Driving further in a country of the best option is only another gate.
       (corridors.length === 0 ? countries : countriesOf(fresh)).forEach(
         country => crossed.add(country),

@@ -86,8 +86,9 @@ export function optionsThrough(
   journey: Journey,
   gateIds: string[],
 ): JourneyOption[] {
-  return journey.options.filter(option => {
-    const used = gateIdsOf(journey, option);
-    return gateIds.every(id => used.includes(id));
-  });
+  return journey.options.filter(option =>
+    gateIds.every(id =>
+      legsOf(journey, option).some(leg => leg.crossing?.gateId === id),
+    ),
+  );
 }
