@@ -4,6 +4,7 @@ import axios from 'axios';
 import { context } from 'esbuild';
 import { MINUTE } from '@kervan/domain/time/units';
 import { functionsBundle } from '../../scripts/functionsBundle';
+import { ensureRoads } from '../../scripts/roads/ensureRoads';
 import { startMailCatcher, type OnMail } from './mailCatcher';
 import {
   requireFreePort,
@@ -60,6 +61,7 @@ export async function startStack(
   onMail?: OnMail,
 ): Promise<Background> {
   await checkMachine(stack);
+  await ensureRoads();
   const functions = await context(functionsBundle('dev/functions'));
   await functions.rebuild();
   await functions.watch();
