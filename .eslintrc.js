@@ -62,6 +62,7 @@ const nativeOnly = {
     'react-native-localize',
     'react-native-maps',
     'react-native-pager-view',
+    'react-native-permissions',
     'react-native-voicekit',
     'react-native-webview',
   ],

@@ -11,6 +11,8 @@ export const refusalReasonSchema = z.enum([
   'signedOut',
   'banned',
   'deleting',
+  'locationDenied',
+  'noPosition',
 
   'wrongCode',
   'codeExpired',

@@ -1,0 +1,10 @@
+import type { en } from '../en';
+import account from './account.json';
+import borders from './borders.json';
+import common from './common.json';
+
+export const de: typeof en = {
+  ...common,
+  account,
+  borders,
+};

@@ -1,0 +1,5 @@
+import { getReactNativePersistence } from 'firebase/auth';
+import { storage } from './storage';
+
+/** Keeps a driver signed in across launches. */
+export const phonePersistence = getReactNativePersistence(storage);

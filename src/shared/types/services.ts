@@ -1,0 +1,50 @@
+// Everything that an entry point hands to the app. Release builds get the real
+// things from src/device; the browser preview and the tests get stand-ins.
+import type { ComponentType } from 'react';
+import type { Fix } from '@kervan/domain/geo';
+import type { Language } from '@kervan/domain/language';
+import type { Backend } from '../services/backend';
+
+export type Unsubscribe = () => void;
+
+export interface ConnectionService {
+  /** Reports the present state, and then every change. */
+  watch(onChange: (online: boolean) => void): Unsubscribe;
+}
+
+export interface LocationService {
+  /** Asks the driver, unless they have answered before. */
+  requestPermission(): Promise<boolean>;
+  watch(onFix: (fix: Fix) => void): Unsubscribe;
+  /**
+   * Keeps fixes coming with the screen off, under an ongoing notification. The
+   * first call must come while the app is in front.
+   */
+  keepRunning(notice: PushMessage): Unsubscribe;
+}
+
+export interface PushMessage {
+  title: string;
+  body: string;
+}
+
+export interface PushService {
+  /** Ties this phone to a driver who has signed in. */
+  register(userId: string): Promise<void>;
+  onMessage(listener: (message: PushMessage) => void): Unsubscribe;
+  show(message: PushMessage): Promise<void>;
+}
+
+export interface CameraStreamProps {
+  url: string;
+  onError(): void;
+}
+
+export interface Services {
+  backend: Backend;
+  phoneLanguage: Language;
+  connection: ConnectionService;
+  location: LocationService;
+  push: PushService;
+  CameraStream: ComponentType<CameraStreamProps>;
+}

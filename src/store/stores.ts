@@ -1,0 +1,17 @@
+import { loadOutbox } from './outbox';
+import { useQueueTimer } from './queueTimer';
+import { useSession } from './session';
+import { useSettings } from './settings';
+
+const phoneStores = [useSession, useSettings, useQueueTimer];
+
+export async function loadStores(): Promise<void> {
+  await Promise.all([loadOutbox(), ...phoneStores.map(store => store.load())]);
+}
+
+/** Leaves nothing of a driver behind but the language that the app is speaking. */
+export function resetStores(): void {
+  const { language } = useSettings.getState();
+  phoneStores.forEach(store => store.reset());
+  useSettings.setState({ language });
+}
