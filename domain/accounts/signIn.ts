@@ -3,7 +3,6 @@ import { languageSchema } from '../language';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFE_MINUTES = 10;
-export const MIN_PASSWORD_LENGTH = 8;
 
 export const emailSchema = z
   .string()
@@ -19,7 +18,7 @@ export const codeSchema = z
   .length(CODE_LENGTH)
   .regex(/^\d+$/);
 
-export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(128);
+export const passwordSchema = z.string().min(8).max(128);
 
 export const sendSignInCodeCall = {
   name: 'sendSignInCode',

@@ -1,0 +1,31 @@
+import { Screen } from '../../../shared/components/Screen';
+import { Section } from '../../../shared/components/Section';
+import { useWords } from '../../../shared/hooks/useWords';
+import { useDriverId } from '../../../store/session';
+import { setPreferences, useSettings } from '../../../store/settings';
+import { AccountCard } from '../components/AccountCard';
+import { LanguageChoice } from '../components/LanguageChoice';
+import { SignOutButton } from '../components/SignOutButton';
+import { VehicleEditor } from '../components/VehicleEditor';
+
+export function ProfileScreen() {
+  const { t } = useWords();
+  const driverId = useDriverId();
+  const vehicle = useSettings(settings => settings.vehicle);
+
+  return (
+    <Screen title={t('account.profile')}>
+      <AccountCard />
+      <Section title={t('account.language')}>
+        <LanguageChoice />
+      </Section>
+      <Section title={t('account.vehicle')}>
+        <VehicleEditor
+          vehicle={vehicle}
+          onChange={changed => setPreferences({ vehicle: changed })}
+        />
+      </Section>
+      {driverId !== null && <SignOutButton />}
+    </Screen>
+  );
+}
