@@ -71,7 +71,7 @@ service cloud.firestore {
     }
 
     match /waitHistory/{gateAndDay} {
-      allow get: if true;
+      allow read: if true;
     }
 
     match /waitPatterns/all {
