@@ -1,0 +1,20 @@
+import { findBestLanguageTag } from 'react-native-localize';
+import { languageSchema } from '@kervan/domain/language';
+import type { Backend } from '../shared/services/backend';
+import type { Services } from '../shared/types/services';
+import { CameraStream } from './CameraStream';
+import { connection } from './connection';
+import { localPush } from './localPush';
+import { location } from './location';
+
+export function deviceServices(backend: Backend): Services {
+  return {
+    backend,
+    phoneLanguage:
+      findBestLanguageTag(languageSchema.options)?.languageTag ?? 'en',
+    connection,
+    location,
+    push: localPush,
+    CameraStream,
+  };
+}

@@ -1,0 +1,57 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DisplayNameScreen } from '../features/account/screens/DisplayNameScreen';
+import { PasswordScreen } from '../features/account/screens/PasswordScreen';
+import { ProfileScreen } from '../features/account/screens/ProfileScreen';
+import { SignInScreen } from '../features/account/screens/SignInScreen';
+import { BorderDetailScreen } from '../features/borders/screens/BorderDetailScreen';
+import { CameraScreen } from '../features/borders/screens/CameraScreen';
+import { useAppTheme, type AppTheme } from '../shared/constants/theme';
+import type { StackRoutes } from '../shared/types/navigation';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function navigationTheme({ dark, colors }: AppTheme): Theme {
+  return {
+    dark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.error,
+    },
+  };
+}
+
+export function Navigator() {
+  return (
+    <NavigationContainer theme={navigationTheme(useAppTheme())}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="BorderDetail" component={BorderDetailScreen} />
+        <Stack.Screen name="Camera" component={CameraScreen} />
+
+        {/* On iOS, any other kind of modal would cover dialogs and the toast. */}
+        <Stack.Group
+          screenOptions={{
+            presentation: 'containedModal',
+            animation: 'slide_from_bottom',
+          }}
+        >
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+          <Stack.Screen name="Password" component={PasswordScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
