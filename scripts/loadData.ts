@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { bundledCameras } from '../backend/cameras/catalogue';
 import { loadCatalogue } from '../backend/loadCatalogue';
 import { connect, project, run } from './project';
 
@@ -8,7 +9,7 @@ run(
       'Put the gates, cameras and tariffs into the Firebase project.',
     )
     .action(async () => {
-      await loadCatalogue(connect());
+      await loadCatalogue(connect(), bundledCameras);
       console.log(
         `The catalogue is loaded into ${project().options.projectId}.`,
       );

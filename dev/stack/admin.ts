@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { LOOPBACK, type Stack } from './stacks';
+import { addressOf, LOOPBACK, type Stack } from './stacks';
 
 /** The settings that point the Admin SDK, and so every script, at a stack. */
 export function emulatorEnv({ projectId, ports }: Stack) {
@@ -20,3 +20,15 @@ export function adminOf(stack: Stack) {
   return { db: getFirestore(app), auth: getAuth(app) };
 }
 export type Admin = ReturnType<typeof adminOf>;
+
+/** Empties a stack's database. */
+export async function wipe(stack: Stack): Promise<void> {
+  const documents = `projects/${stack.projectId}/databases/(default)/documents`;
+  const response = await fetch(
+    `${addressOf(stack, 'firestore')}/emulator/v1/${documents}`,
+    { method: 'DELETE' },
+  );
+  if (!response.ok) {
+    throw new Error(`The database was not emptied: ${await response.text()}`);
+  }
+}

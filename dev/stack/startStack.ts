@@ -5,6 +5,7 @@ import { context } from 'esbuild';
 import { MINUTE } from '@kervan/domain/time/units';
 import { functionsBundle } from '../../scripts/functionsBundle';
 import { ensureRoads } from '../../scripts/roads/ensureRoads';
+import { startStandInCameras } from '../cameras/standInCameras';
 import { startMailCatcher, type OnMail } from './mailCatcher';
 import {
   requireFreePort,
@@ -29,32 +30,34 @@ async function checkMachine(stack: Stack): Promise<void> {
   }
 }
 
+async function answers(stack: Stack): Promise<boolean> {
+  const [call] = await Promise.allSettled([
+    axios.post(`${functionsUrlOf(stack)}/empty-call`, { data: null }),
+  ]);
+  return call.status === 'fulfilled';
+}
+
 /** The emulators also start with a broken bundle, so ready means that a function answers. */
 async function untilReady(
   stack: Stack,
   { child, log }: Background,
 ): Promise<void> {
   const deadline = Date.now() + 4 * MINUTE;
-  while (child.exitCode === null && Date.now() < deadline) {
-    const [answer] = await Promise.allSettled([
-      axios.post(`${functionsUrlOf(stack)}/empty-call`, { data: null }),
-    ]);
-    if (
-      answer.status === 'fulfilled' &&
-      readFileSync(log, 'utf8').includes('All emulators ready')
-    ) {
-      return;
-    }
-    await sleep(300);
+  const started = () =>
+    readFileSync(log, 'utf8').includes('All emulators ready');
+  while (child.exitCode === null && Date.now() < deadline && !started()) {
+    await sleep(200);
   }
-  throw new Error(
-    `The emulators did not start. ${log} says:\n${readFileSync(log, 'utf8')}`,
-  );
+  if (!(await answers(stack))) {
+    throw new Error(
+      `The emulators did not start. ${log} says:\n${readFileSync(log, 'utf8')}`,
+    );
+  }
 }
 
 /**
- * Starts the emulators and the mail catcher, and rebuilds the functions when
- * their source changes. All of it ends with this process.
+ * Starts the emulators, the mail catcher and the cameras, and rebuilds the
+ * functions when their source changes. All of it ends with this process.
  */
 export async function startStack(
   stack: Stack,
@@ -66,6 +69,7 @@ export async function startStack(
   await functions.rebuild();
   await functions.watch();
   startMailCatcher(stack, onMail);
+  await startStandInCameras(stack.ports.cameras);
 
   const emulators = runInBackground(stack.projectId, 'firebase', [
     'emulators:start',
@@ -78,16 +82,16 @@ export async function startStack(
   return emulators;
 }
 
-/** Does the work on a fresh stack, then stops it and exits. */
+/** Does the work and exits. Unless the stack is running already, it starts and stops it. */
 export async function runOnStack(
   stack: Stack,
   work: () => Promise<void>,
 ): Promise<never> {
-  const emulators = await startStack(stack);
+  const emulators = (await answers(stack)) ? null : await startStack(stack);
   try {
     await work();
   } finally {
-    await emulators.stop();
+    await emulators?.stop();
   }
   process.exit();
 }

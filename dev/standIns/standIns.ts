@@ -1,0 +1,15 @@
+import { FakeConnection } from './FakeConnection';
+import { FakeLocation } from './FakeLocation';
+import { FakePush } from './FakePush';
+import { StreamStandIn } from './StreamStandIn';
+
+/** In place of all that only a phone has, for the browser preview and the tests. */
+export function createStandIns() {
+  return {
+    connection: new FakeConnection(),
+    location: new FakeLocation(),
+    push: new FakePush(),
+    CameraStream: StreamStandIn,
+  };
+}
+export type StandIns = ReturnType<typeof createStandIns>;
