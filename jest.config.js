@@ -2,6 +2,7 @@ const esModules = [
   'd3-.*',
   'internmap',
   'nanoid',
+  'p-timeout',
   '(geo)?kdbush',
   'tinyqueue',
   '@rapideditor/country-coder',
@@ -24,6 +25,28 @@ const onNode = {
   transformIgnorePatterns: [`node_modules/(?!(${esModules.join('|')})/)`],
 };
 
+const phoneModules = [
+  ...esModules,
+  '@?react-native.*',
+  '@react-navigation',
+  'standard-navigation',
+  '@?firebase',
+  'color.*',
+  'uuid',
+];
+
+const onPhone = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['<rootDir>/__tests__/support/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/testingLibrary.ts'],
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${phoneModules.join('|')})/)`],
+};
+
 module.exports = {
   // The flows share one emulated project, so files run one after another.
   maxWorkers: 1,
@@ -39,6 +62,14 @@ module.exports = {
       ...onNode,
       displayName: 'server',
       testMatch: ['<rootDir>/(backend|scripts|dev|__tests__)/**/*.test.ts'],
+    },
+    {
+      ...onPhone,
+      displayName: 'app',
+      testMatch: [
+        '<rootDir>/src/**/*.test.ts?(x)',
+        '<rootDir>/__tests__/**/*.test.tsx',
+      ],
     },
   ],
 };
