@@ -56,7 +56,8 @@ export class Radio {
     this.sockets.add(phone);
     phone.pipe(server);
     server.on('data', chunk => this.reception === 'good' && phone.write(chunk));
-    server.on('close', () => phone.end()).on('error', () => phone.destroy());
+    server.on('close', () => this.reception === 'good' && phone.end());
+    server.on('error', () => phone.destroy());
     phone.on('error', () => server.destroy());
     phone.on('close', () => {
       this.sockets.delete(phone);
