@@ -13,8 +13,6 @@ export const voice: VoiceService = {
     await Speech.speak(text, {
       language: voiceLocales[language],
       ducking: true,
-      // Otherwise iOS silences a locked phone.
-      silentMode: 'ignore',
     });
   },
   stop: () => Speech.stop(),
