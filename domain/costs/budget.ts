@@ -36,3 +36,16 @@ export const EMPTY_BUDGET: Budget = {
   fuelEurIn: {},
   extras: [],
 };
+
+export type OwnPrices = Budget['fuelEurIn'];
+
+/** Null goes back to the listed price. */
+export function withOwnPrice(
+  prices: OwnPrices,
+  country: Country,
+  eur: number | null,
+): OwnPrices {
+  const others = { ...prices };
+  delete others[country];
+  return eur === null ? others : { ...others, [country]: eur };
+}
