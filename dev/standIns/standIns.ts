@@ -1,6 +1,8 @@
 import { FakeConnection } from './FakeConnection';
+import { FakeDisplay } from './FakeDisplay';
 import { FakeLocation } from './FakeLocation';
 import { FakePush } from './FakePush';
+import { FakeVoice } from './FakeVoice';
 import { StreamStandIn } from './StreamStandIn';
 
 /** In place of all that only a phone has, for the browser preview and the tests. */
@@ -8,6 +10,8 @@ export function createStandIns() {
   return {
     connection: new FakeConnection(),
     location: new FakeLocation(),
+    display: new FakeDisplay(),
+    voice: new FakeVoice(),
     push: new FakePush(),
     CameraStream: StreamStandIn,
   };

@@ -4,8 +4,10 @@ import type { Backend } from '../shared/services/backend';
 import type { Services } from '../shared/types/services';
 import { CameraStream } from './CameraStream';
 import { connection } from './connection';
+import { display } from './display';
 import { localPush } from './localPush';
 import { location } from './location';
+import { voice } from './voice';
 
 export function deviceServices(backend: Backend): Services {
   return {
@@ -14,6 +16,8 @@ export function deviceServices(backend: Backend): Services {
       findBestLanguageTag(languageSchema.options)?.languageTag ?? 'en',
     connection,
     location,
+    display,
+    voice,
     push: localPush,
     CameraStream,
   };

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Route } from '@kervan/domain/routes/route';
 
 export type TabRoutes = {
   Borders: undefined;
@@ -15,6 +16,9 @@ export type StackRoutes = {
 
   BorderDetail: { gateId: string };
   Camera: { gateId: string; cameraId: string };
+
+  /** Without a route, it shows the drive that is under way. */
+  Navigation: { route?: Route } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

@@ -23,6 +23,17 @@ export interface LocationService {
   keepRunning(notice: PushMessage): Unsubscribe;
 }
 
+export interface DisplayService {
+  keepAwake(): Unsubscribe;
+}
+
+export interface VoiceService {
+  /** Queues the text behind whatever is being said. Music is turned down meanwhile. */
+  speak(text: string, language: Language): Promise<void>;
+  /** Falls silent, and empties the queue. */
+  stop(): Promise<void>;
+}
+
 export interface PushMessage {
   title: string;
   body: string;
@@ -45,6 +56,8 @@ export interface Services {
   phoneLanguage: Language;
   connection: ConnectionService;
   location: LocationService;
+  display: DisplayService;
+  voice: VoiceService;
   push: PushService;
   CameraStream: ComponentType<CameraStreamProps>;
 }
