@@ -2,9 +2,11 @@ import type { en } from '../en';
 import account from './account.json';
 import borders from './borders.json';
 import common from './common.json';
+import costs from './costs.json';
 
 export const tr: typeof en = {
   ...common,
   account,
   borders,
+  costs,
 };

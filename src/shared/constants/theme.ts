@@ -28,6 +28,9 @@ const night = {
   warnSoft: '#40351F',
   bad: '#FF9188',
   badSoft: '#47252F',
+  violet: '#B79CFF',
+  sand: '#EBD3A7',
+  pink: '#F58FC6',
 };
 
 const day: typeof night = {
@@ -47,6 +50,9 @@ const day: typeof night = {
   warnSoft: '#FDEECF',
   bad: '#B3241C',
   badSoft: '#FDE3E0',
+  violet: '#8A63E8',
+  sand: '#B5822B',
+  pink: '#B8327F',
 };
 
 export const fontFamily = {
@@ -132,6 +138,14 @@ function themeFrom(base: MD3Theme, palette: typeof night) {
       good: { ink: palette.good, ground: palette.goodSoft },
       warn: { ink: palette.warn, ground: palette.warnSoft },
       bad: { ink: palette.bad, ground: palette.badSoft },
+    },
+    /** The parts of the cost bar. None is a status colour. */
+    costKinds: {
+      fuel: palette.accent,
+      vignette: palette.violet,
+      toll: palette.sand,
+      night: palette.pink,
+      extra: palette.outline,
     },
   };
 }
