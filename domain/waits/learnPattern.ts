@@ -1,6 +1,6 @@
 // Learns a queue's usual week from its hourly history: a level, plus what the
 // hour of the day adds, plus what the hour of the week adds to that.
-import { max, quantile, range, sum } from 'd3-array';
+import { groups, quantile, range, sort } from 'd3-array';
 import type { Country } from '../countries';
 import { DAY } from '../time/units';
 import { newestAt } from './blend';
@@ -70,37 +70,58 @@ function addCycle(week: number[], observed: Bins, cycle: typeof DAILY) {
   });
 }
 
-function fitWeek(samples: Sample[]): number[] {
-  const level =
-    sum(samples, ({ levelWeight, scaled }) => levelWeight * scaled) /
-    sum(samples, ({ levelWeight }) => levelWeight);
+/** All that a fit needs to know of the samples so far. */
+interface Tally {
+  level: { weight: number; total: number };
+  hours: Bins;
+  fullWeight: number;
+}
 
-  const fullWeight = max(samples, ({ shapeWeight }) => shapeWeight) ?? 1;
-  const observed: Bins = [];
-  for (const { hour, scaled, shapeWeight } of samples) {
-    const weight = shapeWeight / fullWeight;
-    addTo(observed, hour, weight, weight * scaled);
-  }
+function count(
+  tally: Tally,
+  { hour, scaled, levelWeight, shapeWeight }: Sample,
+) {
+  tally.level.weight += levelWeight;
+  tally.level.total += levelWeight * scaled;
+  tally.fullWeight = Math.max(tally.fullWeight, shapeWeight);
+  addTo(tally.hours, hour, shapeWeight, shapeWeight * scaled);
+}
 
-  const flat = range(HOURS_IN_WEEK).map(() => level);
+function fitWeek({ level, hours, fullWeight }: Tally): number[] {
+  const observed = hours.map(({ weight, total }) => ({
+    weight: weight / fullWeight,
+    total: total / fullWeight,
+  }));
+  const flat = range(HOURS_IN_WEEK).map(() => level.total / level.weight);
   const daily = addCycle(flat, observed, DAILY);
   return addCycle(daily, observed, WEEKLY).map(fromScale);
 }
 
-/** Forecasts each recent week from only the weeks before it. */
-function pastErrors(samples: Sample[]): number[] {
+/** Goes through the weeks in order, forecasting each recent one before it learns from it. */
+function learnInTurn(samples: Sample[]) {
   const newest = newestAt(samples);
-  return range(1, WEEKS_TESTED + 1).flatMap(weeksAgo => {
-    const cutOff = newest - weeksAgo * WEEK;
-    const known = samples.filter(({ at }) => at <= cutOff);
-    if (!isEnough(known)) {
-      return [];
+  const byWeeksAgo = groups(samples, ({ at }) =>
+    Math.min(WEEKS_TESTED, Math.floor((newest - at) / WEEK)),
+  );
+  const tally: Tally = {
+    level: { weight: 0, total: 0 },
+    hours: [],
+    fullWeight: 0,
+  };
+  let known: Sample[] = [];
+  let errors: number[] = [];
+
+  for (const [, ofWeek] of sort(byWeeksAgo, ([weeksAgo]) => -weeksAgo)) {
+    if (isEnough(known)) {
+      const week = fitWeek(tally);
+      errors = errors.concat(
+        ofWeek.map(({ hour, scaled }) => scaled - toScale(usualIn(week, hour))),
+      );
     }
-    const week = fitWeek(known);
-    return samples
-      .filter(({ at }) => at > cutOff && at <= cutOff + WEEK)
-      .map(({ hour, scaled }) => scaled - toScale(usualIn(week, hour)));
-  });
+    ofWeek.forEach(sample => count(tally, sample));
+    known = known.concat(ofWeek);
+  }
+  return { week: fitWeek(tally), errors };
 }
 
 function errorRange(readings: Reading[], errors: number[]): Pattern['errors'] {
@@ -130,10 +151,11 @@ export function learnPattern(
     levelWeight: 0.5 ** ((newest - at) / LEVEL_HALF_LIFE),
     shapeWeight: 0.5 ** ((newest - at) / SHAPE_HALF_LIFE),
   }));
+  const { week, errors } = learnInTurn(samples);
   return {
     country,
-    week: fitWeek(samples),
-    errors: errorRange(readings, pastErrors(samples)),
+    week,
+    errors: errorRange(readings, errors),
     newestAt: newest,
   };
 }
