@@ -18,14 +18,23 @@ import { addProfile } from '../testing/server';
 /** As in dev/functions/.secret.local. */
 const MEASUREMENTS_SECRET = 'only-for-the-emulator';
 
+export async function file(
+  db: Firestore,
+  userId: string,
+  submission: Submission,
+) {
+  const ref = submissionRef(db, { userId, submissionId: randomUUID() });
+  await ref.set({ ...submission, status: 'pending' });
+  return ref;
+}
+
 /** Files a submission, and waits for the trigger's verdict. */
 export async function submit(
   db: Firestore,
   userId: string,
   submission: Submission,
 ): Promise<Verdict> {
-  const ref = submissionRef(db, { userId, submissionId: randomUUID() });
-  await ref.set({ ...submission, status: 'pending' });
+  const ref = await file(db, userId, submission);
   return new Promise((resolve, reject) => {
     const stop = ref.onSnapshot(snapshot => {
       const record = submissionRecordSchema.parse(snapshot.data());

@@ -58,20 +58,28 @@ export function listFeed<Item>({
   return {
     ...options,
     schema: z.array(schema),
-    listen: (db, { onValue, onUnreachable, onError }) =>
-      onSnapshot(
+    listen(db, { onValue, onUnreachable, onError }) {
+      // Only what changed is parsed again.
+      const items = new Map<string, Item | null>();
+      return onSnapshot(
         source(db),
         WITH_CONNECTION_CHANGES,
-        ({ docs, metadata }) =>
-          metadata.fromCache
-            ? onUnreachable()
-            : onValue(
-                docs
-                  .map(document => parseDocument(schema, document))
-                  .filter(item => item !== null),
-              ),
+        snapshot => {
+          for (const { type, doc } of snapshot.docChanges()) {
+            items.set(
+              doc.id,
+              type === 'removed' ? null : parseDocument(schema, doc),
+            );
+          }
+          if (snapshot.metadata.fromCache) {
+            onUnreachable();
+          } else {
+            onValue(snapshot.docs.flatMap(({ id }) => items.get(id) ?? []));
+          }
+        },
         onError,
-      ),
+      );
+    },
   };
 }
 
