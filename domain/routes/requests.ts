@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { gateIdSchema } from '../gates/gate';
 import { placeSchema, pointSchema } from '../geo';
 import { vehicleClassSchema } from '../vehicle';
-import { journeySchema } from './journey';
+import {
+  gateIdsOf,
+  journeySchema,
+  type Journey,
+  type JourneyOption,
+} from './journey';
 import { routeSchema, townSchema } from './route';
 
 export const MAX_STOPS = 20;
@@ -26,6 +31,16 @@ export const routeRequestSchema = journeyRequestSchema.extend({
   gateIds: z.array(gateIdSchema).max((MAX_STOPS + 1) * MAX_GATES_BETWEEN_STOPS),
 });
 export type RouteRequest = z.infer<typeof routeRequestSchema>;
+
+/** Asks for one of a journey's options in full. */
+export function routeRequestOf(
+  journey: Journey,
+  option: JourneyOption,
+): RouteRequest {
+  const { origin, destination, stops, vehicleClass } = journey;
+  const gateIds = gateIdsOf(journey, option);
+  return { origin, destination, stops, vehicleClass, gateIds };
+}
 
 const failureSchema = z.object({
   ok: z.literal(false),
