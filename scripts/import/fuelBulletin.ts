@@ -6,7 +6,8 @@ import readWorkbook from 'read-excel-file/node';
 import type { FuelUpdate } from '../../backend/costs/store';
 import { dateReader } from './dates';
 import { countryNamed, updatesOf, type PumpFuel } from './fuelPrices';
-import { priceDate, readPriceFile } from './priceImport';
+import { priceDate } from './priceImport';
+import { readSmallFile } from './smallFile';
 import { ImportError, nameKey, parseRows } from './table';
 
 const SOURCE = 'EC Weekly Oil Bulletin';
@@ -22,7 +23,7 @@ const HEADINGS = {
 };
 
 async function readCells(file: string): Promise<string[][]> {
-  const sheets = await readWorkbook(await readPriceFile(file)).catch(
+  const sheets = await readWorkbook(await readSmallFile(file)).catch(
     (cause: unknown) => {
       throw new ImportError(
         `It is not an Excel workbook, or it is damaged. ${cause}`,

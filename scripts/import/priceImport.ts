@@ -1,20 +1,10 @@
 // What the imports of fuel prices and exchange rates share. A file is read and
 // checked whole before anything is saved.
-import { readFile, stat } from 'node:fs/promises';
 import { Command } from 'commander';
 import { DAY } from '@kervan/domain/time/units';
 import { savePrices, type PriceUpdate } from '../../backend/costs/store';
 import { connect } from '../project';
 import { ImportError } from './table';
-
-const MAX_MEGABYTES = 20;
-
-export async function readPriceFile(file: string): Promise<Buffer> {
-  if ((await stat(file)).size > MAX_MEGABYTES * 2 ** 20) {
-    throw new ImportError(`It is larger than ${MAX_MEGABYTES} MB.`);
-  }
-  return readFile(file);
-}
 
 /** A date in the future would keep out every real price until then. */
 export function priceDate(utcMidnight: number, now: number): string {

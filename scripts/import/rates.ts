@@ -7,7 +7,8 @@ import type { Currency } from '@kervan/domain/costs/tariff';
 import { parseDecimal } from '@kervan/domain/input/decimal';
 import { bundledCountryCosts } from '../../backend/costs/catalogue';
 import type { RateUpdate } from '../../backend/costs/store';
-import { priceCommand, priceDate, readPriceFile } from './priceImport';
+import { priceCommand, priceDate } from './priceImport';
+import { readSmallFile } from './smallFile';
 import { ImportError } from './table';
 
 type CurrencyUpdate = RateUpdate & { currency: Currency };
@@ -76,7 +77,7 @@ export async function readRates(
   file: string,
   now: number,
 ): Promise<CurrencyUpdate[]> {
-  const day = newestDay((await readPriceFile(file)).toString().trim());
+  const day = newestDay((await readSmallFile(file)).toString().trim());
   const date = priceDate(Date.parse(day.time), now);
   return bundledCountryCosts.flatMap(({ country, currency, rate: bundled }) => {
     const quotes = day.Cube.filter(quote => quote.currency === currency);
