@@ -1,6 +1,6 @@
 // The part of a trip's cost that only the driver knows.
 import { z } from 'zod';
-import { countrySchema } from '../countries';
+import { countrySchema, type Country } from '../countries';
 
 export const MAX_PEOPLE = 99;
 export const MAX_EXTRAS = 30;
