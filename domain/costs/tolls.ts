@@ -19,8 +19,8 @@ export function countryOfSection(sectionId: TollSectionId): Country {
   return countrySchema.parse(sectionId.slice(0, 2).toUpperCase());
 }
 
-function sectionToll(
-  { sectionId, share, direction }: TollUse,
+export function sectionToll(
+  { sectionId, share, direction }: Omit<TollUse, 'atKm' | 'atMin'>,
   payer: Payer,
 ): Toll {
   const lists = payer.tariff.sectionTolls.filter(

@@ -86,7 +86,7 @@ function splitByWay(lines: CostLine[]): TripCost['byWay'] {
 }
 
 /** "At least" must stay true, so an incomplete total is rounded down. */
-function headline({ eur, complete }: Subtotal): number {
+export function headlineOf({ eur, complete }: Subtotal): number {
   const step = eur < 100 ? 1 : 5;
   return (complete ? Math.round(eur / step) : Math.floor(eur / step)) * step;
 }
@@ -121,7 +121,7 @@ export function tripCost(trip: Trip, tariffs: Tariffs, now: number): TripCost {
     totalEur: total.eur,
     complete: total.complete,
     missing: lines.filter(line => line.eur === null),
-    headlineEur: headline(total),
+    headlineEur: headlineOf(total),
     perPersonEur: roundToCent(total.eur / budget.people),
     byWay: splitByWay(lines),
     byKind: groups(lines, line => line.kind).map(([kind, ofKind]) => ({

@@ -7,7 +7,7 @@ import { useWords } from '../../../shared/hooks/useWords';
 import { kindsWords, subtotalWords } from '../utils/totalWords';
 
 /** Where the money goes. The legend says in words what the bar shows. */
-export function CostBar({ cost }: { cost: TripCost }) {
+export function CostBar({ cost }: { cost: Pick<TripCost, 'byKind'> }) {
   const words = useWords();
   const { costKinds } = useAppTheme();
   return (

@@ -1,15 +1,22 @@
 // A trip's cost in words, for the screens, a shared plan and the assistant.
 import type { FillUp } from '@kervan/domain/costs/fuel';
 import type { CostLine } from '@kervan/domain/costs/line';
-import type { Subtotal, TripCost } from '@kervan/domain/costs/tripCost';
+import {
+  headlineOf,
+  type Subtotal,
+  type TripCost,
+} from '@kervan/domain/costs/tripCost';
 import type { FuelType } from '@kervan/domain/vehicle';
 import type { Words } from '../../../shared/hooks/useWords';
 import { lineTitle, unitOf } from './lineWords';
 
 /** "about €1,045", or "at least €985". */
-export function headlineWords(cost: TripCost, { t, format }: Words): string {
-  const amount = format.money(cost.headlineEur, { digits: 0 });
-  return cost.complete
+export function headlineWords(
+  { totalEur: eur, complete }: Pick<TripCost, 'totalEur' | 'complete'>,
+  { t, format }: Words,
+): string {
+  const amount = format.money(headlineOf({ eur, complete }), { digits: 0 });
+  return complete
     ? t('costs.about', { amount })
     : t('costs.atLeast', { amount });
 }
@@ -59,7 +66,10 @@ export function sharesWords(
 }
 
 /** Where the money goes: "Fuel €702, Vignettes €58, Tolls €171". */
-export function kindsWords({ byKind }: TripCost, words: Words): string {
+export function kindsWords(
+  { byKind }: Pick<TripCost, 'byKind'>,
+  words: Words,
+): string {
   return byKind
     .map(
       share =>
