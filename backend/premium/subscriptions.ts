@@ -5,7 +5,7 @@ import type {
   Firestore,
   QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 import { Refused } from '@kervan/domain/refusal';
 import { profileFrom, profileRef } from '../accounts/profiles';
