@@ -3,6 +3,7 @@ import { FakeDisplay } from './FakeDisplay';
 import { FakeLocation } from './FakeLocation';
 import { FakePush } from './FakePush';
 import { FakeVoice } from './FakeVoice';
+import { MapStandIn } from './map/MapStandIn';
 import { StreamStandIn } from './StreamStandIn';
 
 /** In place of all that only a phone has, for the browser preview and the tests. */
@@ -14,6 +15,7 @@ export function createStandIns() {
     voice: new FakeVoice(),
     push: new FakePush(),
     CameraStream: StreamStandIn,
+    RouteMap: MapStandIn,
   };
 }
 export type StandIns = ReturnType<typeof createStandIns>;

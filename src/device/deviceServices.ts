@@ -8,6 +8,7 @@ import { display } from './display';
 import { localPush } from './localPush';
 import { location } from './location';
 import { voice } from './voice';
+import { RouteMap } from './RouteMap';
 
 export function deviceServices(backend: Backend): Services {
   return {
@@ -20,5 +21,6 @@ export function deviceServices(backend: Backend): Services {
     voice,
     push: localPush,
     CameraStream,
+    RouteMap,
   };
 }

@@ -1,13 +1,16 @@
 import { usePreferenceSync } from '../features/account/hooks/usePreferenceSync';
 import { useSessionSync } from '../features/account/hooks/useSessionSync';
 import { useQueueTiming } from '../features/borders/hooks/useQueueTiming';
+import { savedRoutes } from '../features/routes/api/savedRoutes';
 import { useOutboxSender } from '../shared/services/outbox/useOutboxSender';
+import { useChangeSender } from '../shared/services/ownDocuments/useChangeSender';
 
 /** What goes on whichever screen is open. */
 export function BackgroundWork() {
   useSessionSync();
   usePreferenceSync();
   useOutboxSender();
+  useChangeSender([savedRoutes]);
   useQueueTiming();
   return null;
 }

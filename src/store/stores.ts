@@ -1,12 +1,24 @@
 import { loadOutbox } from './outbox';
+import { loadOwnChanges } from './ownChanges';
+import { usePlanner, usePlannerRoads } from './planner';
 import { useQueueTimer } from './queueTimer';
 import { useSession } from './session';
 import { useSettings } from './settings';
 
-const phoneStores = [useSession, useSettings, useQueueTimer];
+const phoneStores = [
+  useSession,
+  useSettings,
+  useQueueTimer,
+  usePlanner,
+  usePlannerRoads,
+];
 
 export async function loadStores(): Promise<void> {
-  await Promise.all([loadOutbox(), ...phoneStores.map(store => store.load())]);
+  await Promise.all([
+    loadOutbox(),
+    loadOwnChanges(),
+    ...phoneStores.map(store => store.load()),
+  ]);
 }
 
 /** Leaves nothing of a driver behind but the language that the app is speaking. */

@@ -3,10 +3,12 @@ import account from './account.json';
 import borders from './borders.json';
 import common from './common.json';
 import costs from './costs.json';
+import routes from './routes.json';
 
 export const de: typeof en = {
   ...common,
   account,
   borders,
+  routes,
   costs,
 };

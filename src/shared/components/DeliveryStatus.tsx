@@ -1,3 +1,4 @@
+import type { Refusal } from '@kervan/domain/refusal';
 import { discard, retry, type OutboxItem } from '../../store/outbox';
 import { useWords } from '../hooks/useWords';
 import { logFailure } from '../utils/log';
@@ -6,26 +7,28 @@ import { Button } from './Button';
 import { RefusalNotice } from './FailureNotice';
 import { Row } from './Layout';
 
-/** Where an outbox item stands: pending, sent, or failed with its reason and a retry. */
-export function DeliveryStatus({
-  item,
-}: {
-  item: Pick<OutboxItem, 'id' | 'delivery'>;
-}) {
+interface Props {
+  delivery:
+    { state: 'pending' | 'sent' } | { state: 'failed'; refusal: Refusal };
+  onDiscard(): Promise<void>;
+  onRetry(): Promise<void>;
+}
+
+/** Pending, sent, or failed with its reason and a retry. */
+export function DeliveryState({ delivery, onDiscard, onRetry }: Props) {
   const { t } = useWords();
-  const { id, delivery } = item;
   if (delivery.state === 'failed') {
     return (
       <RefusalNotice refusal={delivery.refusal}>
         <Button
           kind="quiet"
           label={t('common.discard')}
-          onPress={() => discard(id).catch(logFailure('Discarding'))}
+          onPress={() => onDiscard().catch(logFailure('Discarding'))}
         />
         <Button
           kind="quiet"
           label={t('common.retry')}
-          onPress={() => retry(id).catch(logFailure('Retrying'))}
+          onPress={() => onRetry().catch(logFailure('Retrying'))}
         />
       </RefusalNotice>
     );
@@ -38,5 +41,20 @@ export function DeliveryStatus({
         <Badge tone="good" icon="check" label={t('common.sent')} />
       )}
     </Row>
+  );
+}
+
+/** Where an outbox item stands. */
+export function DeliveryStatus({
+  item,
+}: {
+  item: Pick<OutboxItem, 'id' | 'delivery'>;
+}) {
+  return (
+    <DeliveryState
+      delivery={item.delivery}
+      onDiscard={() => discard(item.id)}
+      onRetry={() => retry(item.id)}
+    />
   );
 }

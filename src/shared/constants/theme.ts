@@ -28,6 +28,9 @@ const night = {
   warnSoft: '#40351F',
   bad: '#FF9188',
   badSoft: '#47252F',
+  land: '#1D2A47',
+  water: '#0A1120',
+  road: '#3A4C75',
   violet: '#B79CFF',
   sand: '#EBD3A7',
   pink: '#F58FC6',
@@ -50,6 +53,9 @@ const day: typeof night = {
   warnSoft: '#FDEECF',
   bad: '#B3241C',
   badSoft: '#FDE3E0',
+  land: '#F8F9F6',
+  water: '#C5DDEE',
+  road: '#C3CCDB',
   violet: '#8A63E8',
   sand: '#B5822B',
   pink: '#B8327F',
@@ -131,6 +137,7 @@ function themeFrom(base: MD3Theme, palette: typeof night) {
         level5: palette.raised,
       },
     },
+    map: { land: palette.land, water: palette.water, road: palette.road },
     /** A colour for text and icons, and a ground on which it stays readable. */
     tones: {
       neutral: { ink: palette.muted, ground: palette.raised },

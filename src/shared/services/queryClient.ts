@@ -10,7 +10,7 @@ import { logFailure } from '../utils/log';
 import { refusalOf } from './failure';
 
 /** Screens can only say that these went wrong, so the log keeps the cause. */
-function logUnexplained(error: Error): void {
+export function logUnexplained(error: unknown): void {
   if (refusalOf(error).reason === 'failed') {
     logFailure('A request')(error);
   }

@@ -4,6 +4,7 @@ import type { Route } from '@kervan/domain/routes/route';
 
 export type TabRoutes = {
   Borders: undefined;
+  Map: undefined;
 };
 
 export type StackRoutes = {
@@ -16,6 +17,8 @@ export type StackRoutes = {
 
   BorderDetail: { gateId: string };
   Camera: { gateId: string; cameraId: string };
+
+  SavedRoutes: undefined;
 
   /** Without a route, it shows the drive that is under way. */
   Navigation: { route?: Route } | undefined;

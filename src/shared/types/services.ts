@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { Fix } from '@kervan/domain/geo';
 import type { Language } from '@kervan/domain/language';
 import type { Backend } from '../services/backend';
+import type { RouteMapProps } from './map';
 
 export type Unsubscribe = () => void;
 
@@ -60,4 +61,5 @@ export interface Services {
   voice: VoiceService;
   push: PushService;
   CameraStream: ComponentType<CameraStreamProps>;
+  RouteMap: ComponentType<RouteMapProps>;
 }

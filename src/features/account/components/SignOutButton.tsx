@@ -6,15 +6,18 @@ import { Notice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
 import { useOwnOutbox } from '../../../shared/hooks/useOutbox';
 import { useWords } from '../../../shared/hooks/useWords';
+import { useUnsentChangeCount } from '../../../store/ownChanges';
+import { useDriverId } from '../../../store/session';
 import { useSignOut } from '../hooks/useAuthActions';
 
 export function SignOutButton() {
   const { t } = useWords();
   const [asking, setAsking] = useState(false);
   const signOut = useSignOut();
-  const unsent = useOwnOutbox().filter(
+  const unsentPosts = useOwnOutbox().filter(
     ({ delivery }) => delivery.state !== 'sent',
   ).length;
+  const unsent = unsentPosts + useUnsentChangeCount(useDriverId());
 
   return (
     <>

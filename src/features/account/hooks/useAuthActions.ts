@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { discardAllOf } from '../../../store/outbox';
+import { dropChangesOf } from '../../../store/ownChanges';
 import { requireDriverId } from '../../../store/session';
 import {
   endSession,
@@ -47,6 +48,7 @@ export function useSignOut() {
     // A driver whose token merely lapses keeps their outbox for when they are back.
     mutationFn: async () => {
       await discardAllOf(requireDriverId());
+      await dropChangesOf(requireDriverId());
       await endSession(backend);
     },
   });
