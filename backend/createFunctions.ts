@@ -3,10 +3,13 @@ import { setGlobalOptions } from 'firebase-functions/options';
 import { FUNCTIONS_REGION } from '@kervan/domain/call';
 import { accountFunctions } from './accounts/functions';
 import { cameraFunctions } from './cameras/functions';
+import { premiumFunctions } from './premium/functions';
+import type { CheckReceipt } from './premium/receipts';
 import { routingFunctions } from './routing/functions';
 import { submissionFunctions } from './submissions/functions';
 import { waitFunctions } from './waits/functions';
 import { waitPublishers } from './waits/publishers';
+import { weatherFunctions } from './weather/functions';
 
 /** What differs between production and development. The entry point hands it in. */
 export interface Surroundings {
@@ -14,6 +17,7 @@ export interface Surroundings {
   fetch(url: string, options?: RequestInit): Promise<Response>;
   /** The folder with the road tiles and places. */
   generatedDir: string;
+  checkReceipt: CheckReceipt;
 }
 
 export function createFunctions(surroundings: Surroundings) {
@@ -23,6 +27,8 @@ export function createFunctions(surroundings: Surroundings) {
 
   return {
     ...accountFunctions(),
+    ...premiumFunctions(surroundings.checkReceipt),
+    ...weatherFunctions(),
     ...routingFunctions(surroundings.generatedDir),
     ...submissionFunctions(waitPublishers),
     ...waitFunctions(),

@@ -23,6 +23,14 @@ export const refusalReasonSchema = z.enum([
   'tooManyTries',
   'signInAgain',
 
+  'storeUnavailable',
+  'storeRefused',
+  'storeSlow',
+  'nothingToRestore',
+  'receiptInvalid',
+  'receiptTaken',
+  'purchaseUnconfirmed',
+
   'cooldown',
   'implausible',
   'alreadyTimed',

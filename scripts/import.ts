@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { fuelCommand } from './import/fuel';
 import { ratesCommand } from './import/rates';
 import { waitsCommand } from './import/waits';
+import { weatherCommand } from './import/weather';
 import { run } from './project';
 
 run(
@@ -9,5 +10,6 @@ run(
     .description("Load an operator's file into the Firebase project.")
     .addCommand(waitsCommand)
     .addCommand(fuelCommand)
-    .addCommand(ratesCommand),
+    .addCommand(ratesCommand)
+    .addCommand(weatherCommand),
 );

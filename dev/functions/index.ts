@@ -3,10 +3,12 @@ import { join } from 'node:path';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall } from 'firebase-functions/https';
 import { createFunctions } from '../../backend/createFunctions';
+import { checkFakeReceipt } from '../standIns/fakeReceipts';
 import { loopbackFetch } from './loopbackFetch';
 
 export const kervan = createFunctions({
   fetch: loopbackFetch,
+  checkReceipt: checkFakeReceipt,
   // This file runs as lib/index.js.
   generatedDir: join(__dirname, '../../../backend/generated'),
 });

@@ -7,11 +7,13 @@ import { registerNotificationTasks } from '../../src/device/notifications';
 import { phonePersistence } from '../../src/shared/services/phonePersistence';
 import { devStack } from '../stack/stacks';
 import { emulatedBackend } from '../standIns/emulatedBackend';
+import { FakeBilling } from '../standIns/FakeBilling';
 import { FakePush } from '../standIns/FakePush';
 
 const device = deviceServices(emulatedBackend(devStack, phonePersistence));
 const services = {
   ...device,
+  billing: new FakeBilling(),
   push: new FakePush(device.push.show),
 };
 

@@ -21,6 +21,7 @@ export function queueAtKapikule(minutes: number) {
 
 /** What a developer can make happen, with the buttons beside the preview. */
 export function devActions({
+  billing,
   connection,
   location,
   push,
@@ -39,6 +40,10 @@ export function devActions({
     'Allow location': () => {
       location.allowed = true;
     },
+    'App store: sell': () => billing.setMood('willing'),
+    'App store: be slow': () => billing.setMood('slow'),
+    'App store: refuse': () => billing.setMood('refusing'),
+    'App store: offer nothing': () => billing.setMood('closed'),
     'Receive a push message': () =>
       push.receive({ title: 'Kervan', body: 'A sample push message' }),
   };

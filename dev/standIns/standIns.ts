@@ -1,3 +1,4 @@
+import { FakeBilling } from './FakeBilling';
 import { FakeConnection } from './FakeConnection';
 import { FakeDisplay } from './FakeDisplay';
 import { FakeLocation } from './FakeLocation';
@@ -14,6 +15,7 @@ export function createStandIns() {
     display: new FakeDisplay(),
     voice: new FakeVoice(),
     push: new FakePush(),
+    billing: new FakeBilling(),
     CameraStream: StreamStandIn,
     RouteMap: MapStandIn,
   };

@@ -7,6 +7,7 @@ import { connection } from './connection';
 import { display } from './display';
 import { localPush } from './localPush';
 import { location } from './location';
+import { noBilling } from './noBilling';
 import { voice } from './voice';
 import { RouteMap } from './RouteMap';
 
@@ -20,6 +21,7 @@ export function deviceServices(backend: Backend): Services {
     display,
     voice,
     push: localPush,
+    billing: noBilling,
     CameraStream,
     RouteMap,
   };

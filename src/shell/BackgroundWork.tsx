@@ -2,6 +2,7 @@ import { usePreferenceSync } from '../features/account/hooks/usePreferenceSync';
 import { useSessionSync } from '../features/account/hooks/useSessionSync';
 import { useQueueTiming } from '../features/borders/hooks/useQueueTiming';
 import { savedRoutes } from '../features/routes/api/savedRoutes';
+import { usePurchaseSync } from '../features/premium/hooks/usePurchaseSync';
 import { useOutboxSender } from '../shared/services/outbox/useOutboxSender';
 import { useChangeSender } from '../shared/services/ownDocuments/useChangeSender';
 
@@ -9,6 +10,7 @@ import { useChangeSender } from '../shared/services/ownDocuments/useChangeSender
 export function BackgroundWork() {
   useSessionSync();
   usePreferenceSync();
+  usePurchaseSync();
   useOutboxSender();
   useChangeSender([savedRoutes]);
   useQueueTiming();

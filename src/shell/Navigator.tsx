@@ -10,6 +10,7 @@ import { ProfileScreen } from '../features/account/screens/ProfileScreen';
 import { SignInScreen } from '../features/account/screens/SignInScreen';
 import { BorderDetailScreen } from '../features/borders/screens/BorderDetailScreen';
 import { CameraScreen } from '../features/borders/screens/CameraScreen';
+import { PaywallScreen } from '../features/premium/screens/PaywallScreen';
 import { useAppTheme, type AppTheme } from '../shared/constants/theme';
 import type { StackRoutes } from '../shared/types/navigation';
 import { Tabs } from './Tabs';
@@ -50,6 +51,7 @@ export function Navigator() {
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -3,6 +3,8 @@ import borders from './borders.json';
 import common from './common.json';
 import costs from './costs.json';
 import routes from './routes.json';
+import premium from './premium.json';
+import weather from './weather.json';
 
 export const en = {
   ...common,
@@ -10,4 +12,6 @@ export const en = {
   borders,
   routes,
   costs,
+  premium,
+  weather,
 };

@@ -4,6 +4,8 @@ import borders from './borders.json';
 import common from './common.json';
 import costs from './costs.json';
 import routes from './routes.json';
+import premium from './premium.json';
+import weather from './weather.json';
 
 export const tr: typeof en = {
   ...common,
@@ -11,4 +13,6 @@ export const tr: typeof en = {
   borders,
   routes,
   costs,
+  premium,
+  weather,
 };

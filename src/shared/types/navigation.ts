@@ -14,6 +14,7 @@ export type StackRoutes = {
   Profile: undefined;
   DisplayName: undefined;
   Password: undefined;
+  Paywall: undefined;
 
   BorderDetail: { gateId: string };
   Camera: { gateId: string; cameraId: string };

@@ -5,6 +5,7 @@ import type { Fix } from '@kervan/domain/geo';
 import type { Language } from '@kervan/domain/language';
 import type { Backend } from '../services/backend';
 import type { RouteMapProps } from './map';
+import type { BillingService } from './billing';
 
 export type Unsubscribe = () => void;
 
@@ -60,6 +61,7 @@ export interface Services {
   display: DisplayService;
   voice: VoiceService;
   push: PushService;
+  billing: BillingService;
   CameraStream: ComponentType<CameraStreamProps>;
   RouteMap: ComponentType<RouteMapProps>;
 }
