@@ -3,10 +3,11 @@
 import { sum } from 'd3-array';
 import type { Direction } from '@kervan/domain/gates/gate';
 import type { Journey, Leg } from '@kervan/domain/routes/journey';
-import type { Stretch } from '@kervan/domain/routes/route';
+import type { Stretch, Town } from '@kervan/domain/routes/route';
 import type { Conditions } from '@kervan/domain/trips/conditions';
+import type { CompleteDraft } from '@kervan/domain/trips/draft';
+import { itinerariesOf, pricePlan } from '@kervan/domain/trips/itinerary';
 import type { Journeys } from '@kervan/domain/trips/journeys';
-import { planOverview, type PlanOverview } from '@kervan/domain/trips/overview';
 import {
   changeWay,
   newPlan,
@@ -22,8 +23,18 @@ import { bundledTariffs } from '../../backend/costs/catalogue';
 import { bundledGates } from '../../backend/gates/catalogue';
 import { stretch, toll } from './costs';
 
-const MUNICH = { label: 'München', lat: 48.14, lng: 11.58 };
-const SOFIA = { label: 'Sofia', lat: 42.7, lng: 23.32 };
+const MUNICH: Town = {
+  label: 'München',
+  country: 'DE',
+  lat: 48.14,
+  lng: 11.58,
+};
+export const SOFIA: Town = {
+  label: 'Sofia',
+  country: 'BG',
+  lat: 42.7,
+  lng: 23.32,
+};
 export const NIS = { label: 'Niš', lat: 43.32, lng: 21.9 };
 
 function leg(
@@ -110,7 +121,7 @@ export function planLeaving(
   at: string,
   out: Partial<WayPlan> = {},
   backAt?: string,
-): Plan {
+): CompleteDraft {
   const basics = {
     origin: MUNICH,
     destination: SOFIA,
@@ -121,7 +132,7 @@ export function planLeaving(
     Date.parse(at),
     backAt ? Date.parse(backAt) : null,
   );
-  return changeWay(plan, 'out', out);
+  return changeWay({ ...plan, ...basics }, 'out', out);
 }
 
 export function forecastOf(minutes: number): ExpectedWait {
@@ -143,12 +154,12 @@ export const IN_JANUARY: Conditions = {
   now: Date.parse('2027-01-10T12:00Z'),
 };
 
-export function overviewOf(
-  plan: Plan,
-  conditions: Partial<Conditions> = {},
-): PlanOverview {
-  return planOverview(plan, journeysFor(plan), {
-    ...IN_JANUARY,
-    ...conditions,
-  });
+/** The plan's itineraries and its cost. */
+export function workedOut(plan: Plan, changes: Partial<Conditions> = {}) {
+  const conditions = { ...IN_JANUARY, ...changes };
+  const itineraries = itinerariesOf(plan, journeysFor(plan), conditions);
+  if (!itineraries) {
+    throw new Error('The small road map has no such journey.');
+  }
+  return { ...itineraries, cost: pricePlan(plan, itineraries, conditions) };
 }

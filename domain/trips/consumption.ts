@@ -29,3 +29,8 @@ export function consumptionRange({
 }: Omit<Vehicle, 'consumption'>): ConsumptionRange {
   return (fuelType === 'ev' ? KWH : LITRES)[vehicleClass];
 }
+
+export function hasPlausibleConsumption(vehicle: Vehicle): boolean {
+  const { min, max } = consumptionRange(vehicle);
+  return vehicle.consumption >= min && vehicle.consumption <= max;
+}

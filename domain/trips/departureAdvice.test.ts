@@ -1,11 +1,22 @@
-import { forecastOf, overviewOf, planLeaving } from '../../dev/testing/trips';
+import {
+  forecastOf,
+  IN_JANUARY,
+  workedOut,
+  planLeaving,
+} from '../../dev/testing/trips';
 import { localTime } from '../time/localTime';
 import { allowanceAt } from '../waits/expectedWait';
 import type { Conditions } from './conditions';
+import { departureAdvice } from './departureAdvice';
+import type { Plan } from './plan';
 
 const SATURDAY = '2027-07-17T04:00+02:00';
-const adviceFor = (...trip: Parameters<typeof overviewOf>) =>
-  overviewOf(...trip).out!.betterDepartures;
+const adviceFor = (plan: Plan, changes: Partial<Conditions> = {}) =>
+  departureAdvice(
+    workedOut(plan, changes),
+    'out',
+    changes.now ?? IN_JANUARY.now,
+  );
 
 /** Horgoš takes two hours, and `beforeEleven` minutes in the morning. */
 function quietMornings(beforeEleven: number): Partial<Conditions> {

@@ -1,6 +1,6 @@
 import { bundledGate, bundledGates } from '../../backend/gates/catalogue';
-import { forecastOf, overviewOf, planLeaving } from '../../dev/testing/trips';
-import { gateIdsWith } from './gates';
+import { forecastOf, workedOut, planLeaving } from '../../dev/testing/trips';
+import { gateChoices, gateIdsWith } from './gates';
 import type { Itinerary } from './itinerary';
 import { warningsAt } from './warnings';
 
@@ -10,11 +10,11 @@ const gatesOf = ({ timeline }: Itinerary) =>
   timeline.borders.map(({ gate }) => gate.id);
 
 test('a longer road is suggested when its gate saves more than the detour', () => {
-  const { out } = overviewOf(planLeaving(MORNING), {
+  const { out } = workedOut(planLeaving(MORNING), {
     waitAt: gate => forecastOf(gate.id === 'horgos' ? 180 : 30),
   });
 
-  expect(gatesOf(out!)).toEqual(['kelebija', 'gradina']);
+  expect(gatesOf(out)).toEqual(['kelebija', 'gradina']);
 });
 
 test('a gate that an operator has closed is not suggested', () => {
@@ -23,16 +23,16 @@ test('a gate that an operator has closed is not suggested', () => {
     active: gate.id !== 'horgos',
   }));
 
-  expect(gatesOf(overviewOf(planLeaving(MORNING), { gates }).out!)).toEqual([
+  expect(gatesOf(workedOut(planLeaving(MORNING), { gates }).out)).toEqual([
     'kelebija',
     'gradina',
   ]);
 });
 
 test('a chosen gate that will be closed is kept, warned of, and waited at', () => {
-  const { out } = overviewOf(planLeaving(NOON, { gateIds: ['djala'] }));
+  const { out } = workedOut(planLeaving(NOON, { gateIds: ['djala'] }));
 
-  expect(out!.warnings).toMatchObject([
+  expect(out.warnings).toMatchObject([
     {
       obstacle: {
         kind: 'closed',
@@ -47,7 +47,7 @@ test('a chosen gate that will be closed is kept, warned of, and waited at', () =
 });
 
 test('every gate of a border can be chosen, with the closed one last', () => {
-  const [intoSerbia] = overviewOf(planLeaving(NOON)).out!.gateChoices;
+  const [intoSerbia] = gateChoices(workedOut(planLeaving(NOON)).out);
 
   expect(intoSerbia!.choices.map(({ visit }) => visit.gate.id)).toEqual([
     'horgos',
@@ -58,21 +58,21 @@ test('every gate of a border can be chosen, with the closed one last', () => {
 });
 
 test("choosing a gate replaces the choice at its border, and keeps another border's", () => {
-  const { out } = overviewOf(
+  const { out } = workedOut(
     planLeaving(MORNING, { gateIds: ['gradina', 'horgos'] }),
   );
 
-  expect(gateIdsWith('kelebija', out!)).toEqual(['kelebija', 'gradina']);
+  expect(gateIdsWith('kelebija', out)).toEqual(['kelebija', 'gradina']);
 });
 
 test('a chosen gate that the route no longer passes is warned of', () => {
-  const { out } = overviewOf(planLeaving(MORNING, { gateIds: ['ipsala'] }));
+  const { out } = workedOut(planLeaving(MORNING, { gateIds: ['ipsala'] }));
 
-  expect(out!.warnings).toEqual([{ kind: 'gateOffRoute', gateId: 'ipsala' }]);
+  expect(out.warnings).toEqual([{ kind: 'gateOffRoute', gateId: 'ipsala' }]);
 });
 
 describe('a border reached at noon in July', () => {
-  const border = overviewOf(planLeaving(MORNING)).out!.timeline.borders[0]!;
+  const border = workedOut(planLeaving(MORNING)).out.timeline.borders[0]!;
 
   test('is in the peak weeks at a Turkish gate', () => {
     expect(

@@ -7,7 +7,7 @@ import type { ScoredOption } from '../routes/scoring';
 import type { Conditions } from './conditions';
 import { bestRoute, narrowTo } from './gates';
 import { journeyFits, type Journeys } from './journeys';
-import type { Plan } from './plan';
+import type { Plan, Travel } from './plan';
 import { timelineOf, type Course, type Timeline } from './timeline';
 import { warningsAt, type Warning } from './warnings';
 
@@ -54,7 +54,7 @@ export function itineraryOf(
 
 /** Null until there are gates, and journeys through the plan's present places. */
 export function itinerariesOf(
-  plan: Plan,
+  plan: Travel,
   journeys: Journeys,
   { gates, waitAt, passportsQualify }: Omit<Conditions, 'tariffs' | 'now'>,
 ): Itineraries | null {

@@ -1,22 +1,18 @@
 // The roads under a plan. They depend only on its places and its vehicle's
 // class, so no other edit needs the server.
-import { z } from 'zod';
 import type { Way } from '../costs/trip';
-import { lngLat, type Place } from '../geo';
-import { journeySchema, type Journey } from '../routes/journey';
+import type { Journey } from '../routes/journey';
 import type { JourneyRequest } from '../routes/requests';
-import type { Plan } from './plan';
+import { haveSamePlaces, placeOf } from '../routes/stops';
+import type { Travel } from './plan';
 
-export const journeysSchema = z.object({
-  out: journeySchema,
-  back: journeySchema.nullable(),
-});
-export type Journeys = z.infer<typeof journeysSchema>;
-
-const placeOf = ({ label, lat, lng }: Place): Place => ({ label, lat, lng });
+export interface Journeys {
+  out: Journey;
+  back: Journey | null;
+}
 
 /** It names no gate, so that the driver can choose any of them on the phone. */
-export function journeyRequest(plan: Plan, way: Way): JourneyRequest {
+export function journeyRequest(plan: Travel, way: Way): JourneyRequest {
   return {
     origin: placeOf(way === 'out' ? plan.origin : plan.destination),
     destination: placeOf(way === 'out' ? plan.destination : plan.origin),
@@ -26,15 +22,13 @@ export function journeyRequest(plan: Plan, way: Way): JourneyRequest {
   };
 }
 
-function pathOf({
-  origin,
-  stops,
-  destination,
-}: Journey | JourneyRequest): string {
-  return [origin, ...stops, destination].map(lngLat).join(' ');
+/** For the way out, and then for the way back if there is one. */
+export function journeyRequests(plan: Travel): JourneyRequest[] {
+  const ways: Way[] = plan.back ? ['out', 'back'] : ['out'];
+  return ways.map(way => journeyRequest(plan, way));
 }
 
 /** False after an edit of the places, until the new journey has arrived. */
-export function journeyFits(journey: Journey, plan: Plan, way: Way): boolean {
-  return pathOf(journey) === pathOf(journeyRequest(plan, way));
+export function journeyFits(journey: Journey, plan: Travel, way: Way): boolean {
+  return haveSamePlaces(journey, journeyRequest(plan, way));
 }

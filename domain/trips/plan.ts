@@ -40,6 +40,9 @@ export const planSchema = z.object({
 });
 export type Plan = z.infer<typeof planSchema>;
 
+/** What a plan's roads and times depend on. */
+export type Travel = Omit<Plan, 'budget' | 'bought'>;
+
 export function newStop({ label, lat, lng }: Place): Stop {
   return {
     label,
@@ -69,11 +72,11 @@ export function newPlan(
   };
 }
 
-export function changeWay(
-  plan: Plan,
+export function changeWay<Ways extends Pick<Plan, Way>>(
+  plan: Ways,
   way: Way,
   change: Partial<WayPlan>,
-): Plan {
+): Ways {
   const wayPlan = plan[way];
   return wayPlan ? { ...plan, [way]: { ...wayPlan, ...change } } : plan;
 }

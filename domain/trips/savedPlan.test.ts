@@ -1,26 +1,29 @@
 import {
   IN_JANUARY,
-  journeysFor,
   NIS,
-  overviewOf,
   planLeaving,
+  workedOut,
 } from '../../dev/testing/trips';
-import { planOverview } from './overview';
 import { newStop } from './plan';
-import { priceMoveEur, savedPlanSchema, toSavedPlan } from './savedPlan';
+import {
+  priceMoveEur,
+  reminderAt,
+  savedPlanSchema,
+  toSavedPlan,
+} from './savedPlan';
 
 const plan = planLeaving(
   '2027-07-17T04:00+02:00',
   { stops: [newStop(NIS)] },
   '2027-08-21T05:00+03:00',
 );
-const cost = overviewOf(plan).cost!;
-const saved = toSavedPlan(plan, journeysFor(plan), cost, IN_JANUARY.now);
+const { cost } = workedOut(plan);
+const saved = toSavedPlan(plan, cost, IN_JANUARY.now);
 
-test('a plan read back from storage adds up to the same, from its own journeys', () => {
+test('a plan read back from storage adds up to the same', () => {
   const stored = savedPlanSchema.parse(JSON.parse(JSON.stringify(saved)));
 
-  const reopened = planOverview(stored, stored.journeys, IN_JANUARY).cost!;
+  const reopened = workedOut(stored).cost;
 
   expect(reopened).toEqual(cost);
   expect(priceMoveEur(saved, reopened)).toBeNull();
@@ -34,5 +37,15 @@ test('dearer Serbian diesel shows as a move of the total', () => {
     RS: { ...serbia, fuel: { ...serbia.fuel, diesel } },
   };
 
-  expect(priceMoveEur(saved, overviewOf(plan, { tariffs }).cost!)).toBe(13);
+  expect(priceMoveEur(saved, workedOut(plan, { tariffs }).cost)).toBe(13);
+});
+
+test('a plan saved without a total has none that could move', () => {
+  expect(
+    priceMoveEur(toSavedPlan(plan, null, IN_JANUARY.now), cost),
+  ).toBeNull();
+});
+
+test('the reminder comes in the morning of the day before', () => {
+  expect(reminderAt(saved)).toBe(Date.parse('2027-07-16T10:00+02:00'));
 });

@@ -2,7 +2,7 @@ import { linesOf } from '../../dev/testing/costs';
 import {
   forecastOf,
   NIS,
-  overviewOf,
+  workedOut,
   planLeaving,
 } from '../../dev/testing/trips';
 import { localTime } from '../time/localTime';
@@ -17,9 +17,9 @@ function asRead({ kind, country, at }: TimelineEvent): string {
 }
 
 test('the timeline lists breaks, borders, the night and the arrival in local times', () => {
-  const { out } = overviewOf(planLeaving(SATURDAY, { stops: [newStop(NIS)] }));
+  const { out } = workedOut(planLeaving(SATURDAY, { stops: [newStop(NIS)] }));
 
-  expect(out!.timeline.events.map(asRead)).toEqual([
+  expect(out.timeline.events.map(asRead)).toEqual([
     '17. 4:00 DE departure',
     '17. 5:00 AT entry',
     '17. 6:30 AT break',
@@ -34,9 +34,9 @@ test('the timeline lists breaks, borders, the night and the arrival in local tim
 });
 
 test('gates are suggested for the same times that the timeline shows', () => {
-  const { route, timeline } = overviewOf(
+  const { route, timeline } = workedOut(
     planLeaving(SATURDAY, { stops: [newStop(NIS)] }),
-  ).out!;
+  ).out;
 
   expect(route.visits.map(visit => visit.arriveAt)).toEqual(
     timeline.borders.map(border => border.at),
@@ -63,19 +63,19 @@ test.each<[string, string, Partial<Stop>, string]>([
     '2027-07-18T10:30',
   ],
 ])('%s', (_, leave, change, morning) => {
-  const { out } = overviewOf(
+  const { out } = workedOut(
     planLeaving(leave, { stops: [{ ...newStop(NIS), ...change }] }),
   );
 
   expect(
-    out!.timeline.events.find(event => event.kind === 'night'),
+    out.timeline.events.find(event => event.kind === 'night'),
   ).toMatchObject({
     leaveAt: Date.parse(`${morning}+02:00`),
   });
 });
 
 test("the arrival's range adds up the ranges of the waits", () => {
-  const { arrival } = overviewOf(planLeaving(SATURDAY)).out!.timeline;
+  const { arrival } = workedOut(planLeaving(SATURDAY)).out.timeline;
 
   expect(arrival).toMatchObject({
     earliestAt: Date.parse('2027-07-17T19:50+03:00'),
@@ -85,8 +85,8 @@ test("the arrival's range adds up the ranges of the waits", () => {
 });
 
 describe("Hungary's vignette", () => {
-  const daysBought = (...trip: Parameters<typeof overviewOf>) =>
-    linesOf('vignette', overviewOf(...trip).cost!)
+  const daysBought = (...trip: Parameters<typeof workedOut>) =>
+    linesOf('vignette', workedOut(...trip).cost)
       .filter(line => line.country === 'HU')
       .map(line => line.arithmetic);
 

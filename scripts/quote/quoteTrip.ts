@@ -8,9 +8,12 @@ import type {
   FoundPlace,
   RoutingFailure,
 } from '@kervan/domain/routes/requests';
-import { checkDates, checkVehicle } from '@kervan/domain/trips/checks';
+import { checkDates } from '@kervan/domain/trips/checks';
 import type { Conditions } from '@kervan/domain/trips/conditions';
-import { consumptionRange } from '@kervan/domain/trips/consumption';
+import {
+  consumptionRange,
+  hasPlausibleConsumption,
+} from '@kervan/domain/trips/consumption';
 import {
   itinerariesOf,
   pricePlan,
@@ -78,7 +81,7 @@ function vehicleOf(options: QuoteOptions): Vehicle {
   const consumption =
     parseDecimal(options.consumption ?? String(typical)) ?? NaN;
   const vehicle = { ...kind, consumption };
-  if (checkVehicle(vehicle).length > 0) {
+  if (!hasPlausibleConsumption(vehicle)) {
     throw new Error(
       `--consumption must be from ${min} to ${max} for this vehicle.`,
     );
@@ -124,7 +127,7 @@ function refuseIfImpossible(
     now,
     arrivalAt: out.timeline.arrival.at,
   });
-  if (problems.some(({ code }) => code === 'returnBeforeArrival')) {
+  if (problems.back) {
     throw new Error('--back is before the arrival.');
   }
 }
