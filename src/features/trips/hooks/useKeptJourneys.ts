@@ -1,0 +1,30 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { isComplete } from '@kervan/domain/trips/draft';
+import { journeyRequests } from '@kervan/domain/trips/journeys';
+import { useOnline } from '../../../shared/hooks/useOnline';
+import { useServices } from '../../../shared/services/ServicesContext';
+import { logFailure } from '../../../shared/utils/log';
+import { usePlanDrafts } from '../../../store/planDrafts';
+import { keepOnly } from '../../costs/api/keptJourneys';
+import { usePlans } from './usePlans';
+
+/** Has every plan ready for use offline, also one that was made on another phone. */
+export function useKeptJourneys(): void {
+  const { backend } = useServices();
+  const client = useQueryClient();
+  const online = useOnline();
+  const { plans, known } = usePlans();
+
+  useEffect(() => {
+    if (known) {
+      const drafts = Object.values(usePlanDrafts.getState()).filter(isComplete);
+      const requests = [...plans.map(({ value }) => value), ...drafts].flatMap(
+        journeyRequests,
+      );
+      keepOnly(backend, client, requests).catch(
+        logFailure("Keeping the plans' journeys"),
+      );
+    }
+  }, [backend, client, plans, known, online]);
+}

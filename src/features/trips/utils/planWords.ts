@@ -1,0 +1,48 @@
+import type { Way } from '@kervan/domain/costs/trip';
+import type { Obstacle } from '@kervan/domain/gates/access';
+import type { Gate } from '@kervan/domain/gates/gate';
+import { clockOf, type Draft } from '@kervan/domain/trips/draft';
+import type { Lane } from '@kervan/domain/vehicle';
+import type { ExpectedWait } from '@kervan/domain/waits/expectedWait';
+import type { Words } from '../../../shared/hooks/useWords';
+import {
+  obstacleText,
+  rangeText,
+  roughDuration,
+} from '../../borders/utils/waitWords';
+
+/** "Köln → Kayseri". */
+export function planTitle(
+  { origin, destination }: Draft,
+  { t }: Words,
+): string {
+  return origin && destination
+    ? `${origin.label} → ${destination.label}`
+    : t('trips.unnamed');
+}
+
+/** "17 Jul 2027 – 21 Aug 2027". */
+export function planDates(plan: Draft, { format }: Words): string {
+  const dateOf = (way: Way) => {
+    const wayPlan = plan[way];
+    return wayPlan ? format.date(wayPlan.departureAt, clockOf(plan, way)) : [];
+  };
+  return [dateOf('out'), dateOf('back')].flat().join(' – ');
+}
+
+/** "Allowance: 1 h 30 (10 min – 6 h)". */
+export function waitWords(wait: ExpectedWait, words: Words): string {
+  return `${words.t(`borders.kind.${wait.kind}`)}: ${roughDuration(words, wait.minutes)} (${rangeText(words, wait)})`;
+}
+
+export function obstacleWords(
+  gate: Gate,
+  lane: Lane,
+  obstacle: Obstacle,
+  words: Words,
+): string {
+  const text = obstacleText(words, gate, lane, obstacle);
+  return obstacle.kind === 'closed' && obstacle.opensAt !== null
+    ? words.t('trips.warning.closed', { opening: text })
+    : text;
+}
