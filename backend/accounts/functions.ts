@@ -1,12 +1,15 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { defineSecret, defineString } from 'firebase-functions/params';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { requestDeletionCall } from '@kervan/domain/accounts/deletion';
 import {
   redeemSignInCodeCall,
   sendSignInCodeCall,
 } from '@kervan/domain/accounts/signIn';
-import { callable } from '../calls/callable';
+import { callable, signedInId } from '../calls/callable';
 import { mailCode } from './codeMail';
+import { eraseRequestedAccounts, requestDeletion } from './deletion';
 import { openAccount } from './openAccount';
 import { issueCode, spendCode } from './signInCodes';
 
@@ -15,6 +18,7 @@ const smtpUrl = defineString('SMTP_URL');
 const smtpPassword = defineSecret('SMTP_PASSWORD');
 const mailFrom = defineString('MAIL_FROM');
 
+const project = () => ({ db: getFirestore(), auth: getAuth() });
 const codeStore = () => ({ db: getFirestore(), secret: signInSecret.value() });
 
 const mailSettings = () => ({
@@ -38,16 +42,21 @@ export function accountFunctions() {
     redeemSignInCode: callable(
       redeemSignInCodeCall,
       async ({ email, code }) => {
-        const auth = getAuth();
         await spendCode(codeStore(), email, code, Date.now());
-        const userId = await openAccount(
-          { db: getFirestore(), auth },
-          email,
-          Date.now(),
-        );
-        return { token: await auth.createCustomToken(userId) };
+        const userId = await openAccount(project(), email, Date.now());
+        return { token: await getAuth().createCustomToken(userId) };
       },
       { secrets: [signInSecret] },
+    ),
+
+    requestDeletion: callable(requestDeletionCall, async (_request, caller) => {
+      await requestDeletion(project(), signedInId(caller), Date.now());
+      return null;
+    }),
+
+    eraseAccounts: onSchedule(
+      { schedule: 'every 60 minutes', timeoutSeconds: 540 },
+      () => eraseRequestedAccounts(project(), Date.now()),
     ),
   };
 }

@@ -1,12 +1,10 @@
-import type { Auth } from 'firebase-admin/auth';
-import type { Firestore } from 'firebase-admin/firestore';
 import { newProfile } from '@kervan/domain/accounts/profile';
 import { Refused } from '@kervan/domain/refusal';
-import { profileFrom, profileRef } from './profiles';
+import { profileFrom, profileRef, type Project } from './profiles';
 
 /** The id of the account for an address that was just proved, made if need be. */
 export async function openAccount(
-  { db, auth }: { db: Firestore; auth: Auth },
+  { db, auth }: Project,
   email: string,
   now: number,
 ): Promise<string> {

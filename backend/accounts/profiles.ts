@@ -1,6 +1,12 @@
+import type { Auth } from 'firebase-admin/auth';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { profileSchema, type Profile } from '@kervan/domain/accounts/profile';
 import { Refused } from '@kervan/domain/refusal';
+
+export interface Project {
+  db: Firestore;
+  auth: Auth;
+}
 
 export function profileRef(db: Firestore, userId: string) {
   return db.collection('users').doc(userId);
