@@ -1,4 +1,5 @@
 import { usePreferenceSync } from '../features/account/hooks/usePreferenceSync';
+import { usePush } from '../features/account/hooks/usePush';
 import { useSessionSync } from '../features/account/hooks/useSessionSync';
 import { useQueueTiming } from '../features/borders/hooks/useQueueTiming';
 import { savedRoutes } from '../features/routes/api/savedRoutes';
@@ -11,6 +12,7 @@ export function BackgroundWork() {
   useSessionSync();
   usePreferenceSync();
   usePurchaseSync();
+  usePush();
   useOutboxSender();
   useChangeSender([savedRoutes]);
   useQueueTiming();

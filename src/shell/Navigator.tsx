@@ -5,7 +5,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DisplayNameScreen } from '../features/account/screens/DisplayNameScreen';
+import { LicencesScreen } from '../features/account/screens/LicencesScreen';
 import { PasswordScreen } from '../features/account/screens/PasswordScreen';
+import { PrivacyScreen } from '../features/account/screens/PrivacyScreen';
 import { ProfileScreen } from '../features/account/screens/ProfileScreen';
 import { SignInScreen } from '../features/account/screens/SignInScreen';
 import { BorderDetailScreen } from '../features/borders/screens/BorderDetailScreen';
@@ -38,6 +40,8 @@ export function Navigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="BorderDetail" component={BorderDetailScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} />
 

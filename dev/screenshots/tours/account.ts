@@ -27,6 +27,17 @@ export const account: Tour = async visit => {
   await visit.shot('password');
   await visit.tap(t('common.close'));
   await visit.shot('profile', { whole: true });
+
+  await visit.tap(t('account.privacy.title'));
+  await visit.shot('privacy', { whole: true });
+  await visit.tap(t('common.back'));
+  await visit.tap(t('account.licences.title'));
+  await visit.shot('licences');
+  await visit.tap(t('common.back'));
+
+  await visit.tap(t('account.deletion.request'));
+  await visit.shot('deletion');
+  await visit.tap(t('common.cancel'));
   await visit.tap(t('account.signOut'));
   await visit.shot('sign-out');
 };

@@ -15,6 +15,8 @@ export type StackRoutes = {
   DisplayName: undefined;
   Password: undefined;
   Paywall: undefined;
+  Privacy: undefined;
+  Licences: undefined;
 
   BorderDetail: { gateId: string };
   Camera: { gateId: string; cameraId: string };

@@ -5,6 +5,7 @@ import {
   signOut,
   updatePassword,
 } from 'firebase/auth';
+import { requestDeletionCall } from '@kervan/domain/accounts/deletion';
 import {
   redeemSignInCodeCall,
   sendSignInCodeCall,
@@ -74,6 +75,10 @@ export async function setPassword(
     throw new Refused('signedOut');
   }
   await askServer(() => updatePassword(user, password));
+}
+
+export async function requestDeletion(backend: Backend): Promise<void> {
+  await callFunction(backend, requestDeletionCall, null);
 }
 
 export function endSession({ auth }: Backend): Promise<void> {

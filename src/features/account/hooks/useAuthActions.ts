@@ -1,11 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
+import { useWords } from '../../../shared/hooks/useWords';
+import type { Backend } from '../../../shared/services/backend';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { discardAllOf } from '../../../store/outbox';
 import { dropChangesOf } from '../../../store/ownChanges';
 import { requireDriverId } from '../../../store/session';
+import { showToast } from '../../../store/toast';
 import {
   endSession,
+  requestDeletion,
   sendCode,
   setPassword,
   signInWithCode,
@@ -42,14 +46,26 @@ export function useSetPassword() {
   });
 }
 
+/** A driver whose token merely lapses keeps their outbox. One who chooses to leave does not. */
+async function leave(backend: Backend): Promise<void> {
+  await discardAllOf(requireDriverId());
+  await dropChangesOf(requireDriverId());
+  await endSession(backend);
+}
+
 export function useSignOut() {
   const { backend } = useServices();
+  return useMutation({ mutationFn: () => leave(backend) });
+}
+
+export function useRequestDeletion() {
+  const { t } = useWords();
+  const { backend } = useServices();
   return useMutation({
-    // A driver whose token merely lapses keeps their outbox for when they are back.
     mutationFn: async () => {
-      await discardAllOf(requireDriverId());
-      await dropChangesOf(requireDriverId());
-      await endSession(backend);
+      await requestDeletion(backend);
+      await leave(backend);
+      showToast(t('account.deletion.requested'));
     },
   });
 }

@@ -4,7 +4,10 @@ import { useWords } from '../../../shared/hooks/useWords';
 import { useDriverId } from '../../../store/session';
 import { setPreferences, useSettings } from '../../../store/settings';
 import { AccountCard } from '../components/AccountCard';
+import { AlertSwitches } from '../components/AlertSwitches';
+import { DeletionButton } from '../components/DeletionButton';
 import { LanguageChoice } from '../components/LanguageChoice';
+import { PrivacyRows } from '../components/PrivacyRows';
 import { SignOutButton } from '../components/SignOutButton';
 import { VehicleEditor } from '../components/VehicleEditor';
 
@@ -25,7 +28,18 @@ export function ProfileScreen() {
           onChange={changed => setPreferences({ vehicle: changed })}
         />
       </Section>
-      {driverId !== null && <SignOutButton />}
+      <Section title={t('account.alerts.title')}>
+        <AlertSwitches />
+      </Section>
+      <Section title={t('account.yourData')}>
+        <PrivacyRows />
+      </Section>
+      {driverId !== null && (
+        <>
+          <SignOutButton />
+          <DeletionButton />
+        </>
+      )}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Button } from '../../../shared/components/Button';
 import { RowsCard } from '../../../shared/components/Card';
 import { FeedStatus } from '../../../shared/components/FeedStatus';
 import { Icon } from '../../../shared/components/Icon';
-import { ListRow } from '../../../shared/components/ListRow';
+import { LinkRow } from '../../../shared/components/LinkRow';
 import { Screen } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { useNow } from '../../../shared/hooks/useNow';
@@ -14,7 +14,6 @@ import { useWords } from '../../../shared/hooks/useWords';
 import { useServices } from '../../../shared/services/ServicesContext';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import type { CameraStreamProps } from '../../../shared/types/services';
-import { openLink } from '../../../shared/utils/openLink';
 import { CameraFrame, Still } from '../components/cameras/CameraFrame';
 import { CameraStatus } from '../components/cameras/CameraStatus';
 import { useCameras } from '../hooks/useGates';
@@ -92,12 +91,10 @@ function Viewer({ camera }: { camera: Camera }) {
         <Text tone="neutral">{t('borders.camera.usesData')}</Text>
       )}
       <RowsCard>
-        <ListRow
-          role="link"
+        <LinkRow
           title={camera.publisher}
           detail={t('borders.camera.publisher')}
-          end={<Icon name="open-in-new" />}
-          onPress={() => openLink(camera.pageUrl)}
+          url={camera.pageUrl}
         />
       </RowsCard>
     </>
