@@ -8,6 +8,7 @@ import { AlertSwitches } from '../components/AlertSwitches';
 import { DeletionButton } from '../components/DeletionButton';
 import { LanguageChoice } from '../components/LanguageChoice';
 import { PrivacyRows } from '../components/PrivacyRows';
+import { RoleRows } from '../components/RoleRows';
 import { SignOutButton } from '../components/SignOutButton';
 import { VehicleEditor } from '../components/VehicleEditor';
 
@@ -19,6 +20,7 @@ export function ProfileScreen() {
   return (
     <Screen title={t('account.profile')}>
       <AccountCard />
+      <RoleRows />
       <Section title={t('account.language')}>
         <LanguageChoice />
       </Section>
