@@ -21,6 +21,11 @@ service cloud.firestore {
       return isOwner(userId) && ownProfile().deletionRequestedAt == null;
     }
 
+    function mayPost(userId) {
+      let bannedUntil = ownProfile().bannedUntil;
+      return mayWrite(userId) && (bannedUntil == null || bannedUntil <= request.time.toMillis());
+    }
+
     // A token keeps its claim for up to an hour, so the profile must agree.
     function isModerator() {
       return request.auth != null
@@ -86,6 +91,25 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    // The community
+
+    match /messages/{messageId} {
+      allow read: if resource.data.status == 'visible' || isModerator();
+    }
+
+    match /images/{messageId} {
+      allow get: if get(/databases/$(database)/documents/messages/$(messageId)).data.status == 'visible'
+        || isModerator();
+    }
+
+    match /tips/{tipId} {
+      allow read: if resource.data.status == 'visible' || isModerator();
+    }
+
+    match /moderationQueue/{targetKey} {
+      allow read: if isModerator();
+    }
+
     // A driver's own data
 
     match /users/{userId} {
@@ -122,6 +146,43 @@ service cloud.firestore {
         allow delete: if mayWrite(userId);
       }
 
+      match /blocks/{blockedId} {
+        function isBlock(block) {
+          return hasExactly(block, ['blockedId', 'name'])
+            && block.blockedId == blockedId
+            && blockedId != userId
+            && isText(blockedId, 128)
+            && isText(block.name, 30);
+        }
+
+        allow read: if isOwner(userId);
+        allow create, update: if mayWrite(userId) && isBlock(request.resource.data);
+        allow delete: if mayWrite(userId);
+      }
+
+      // A flag or a vote is named after its target and is final, so each counts once.
+      match /flags/{targetKey} {
+        function isFlag(flag) {
+          return hasExactly(flag, ['targetType', 'targetId', 'reason', 'counted', 'createdAt'])
+            && flag.targetType in ['message', 'report', 'tip']
+            && flag.targetId.matches('[A-Za-z0-9-]{1,40}')
+            && targetKey == flag.targetType + '_' + flag.targetId
+            && flag.reason in ['spam', 'abuse', 'wrong', 'private', 'other']
+            && flag.counted == false
+            && flag.createdAt is int;
+        }
+
+        allow read: if isOwner(userId) || isModerator();
+        allow create: if mayPost(userId) && isFlag(request.resource.data);
+      }
+
+      match /votes/{tipId} {
+        allow read: if isOwner(userId);
+        allow create: if mayPost(userId)
+          && request.resource.data == {'counted': false}
+          && get(/databases/$(database)/documents/tips/$(tipId)).data.status == 'visible';
+      }
+
       // A banned driver may submit, so that the verdict can tell them until when.
       match /submissions/{submissionId} {
         function namesQueue(payload) {
@@ -150,13 +211,30 @@ service cloud.firestore {
             && isPoint(payload.end);
         }
 
+        // 400,000 characters of base64 are 300 KB.
+        function isMessage(payload) {
+          return hasExactly(payload, ['channelId', 'text', 'image'])
+            && isText(payload.channelId, 10)
+            && isText(payload.text, 1000)
+            && (payload.image == null || isText(payload.image, 400000));
+        }
+
+        function isTip(payload) {
+          return hasExactly(payload, ['country', 'category', 'text'])
+            && isText(payload.country, 2)
+            && isText(payload.category, 10)
+            && isText(payload.text, 1000);
+        }
+
         function isSubmission(submission) {
           return hasExactly(submission, ['kind', 'payload', 'madeAt', 'status'])
             && submission.status == 'pending'
             && submission.madeAt is int
             && isBetween(submission.madeAt, 0, 9999999999999)
             && ((submission.kind == 'report' && isReport(submission.payload))
-              || (submission.kind == 'crossing' && isCrossing(submission.payload)));
+              || (submission.kind == 'crossing' && isCrossing(submission.payload))
+              || (submission.kind == 'message' && isMessage(submission.payload))
+              || (submission.kind == 'tip' && isTip(submission.payload)));
         }
 
         allow get: if isOwner(userId);

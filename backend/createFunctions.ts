@@ -5,6 +5,9 @@ import { accountFunctions } from './accounts/functions';
 import { cameraFunctions } from './cameras/functions';
 import { premiumFunctions } from './premium/functions';
 import type { CheckReceipt } from './premium/receipts';
+import { communityFunctions } from './community/functions';
+import { communityPublishers } from './community/publishers';
+import { moderationFunctions } from './moderation/functions';
 import { routingFunctions } from './routing/functions';
 import { submissionFunctions } from './submissions/functions';
 import { waitFunctions } from './waits/functions';
@@ -30,7 +33,9 @@ export function createFunctions(surroundings: Surroundings) {
     ...premiumFunctions(surroundings.checkReceipt),
     ...weatherFunctions(),
     ...routingFunctions(surroundings.generatedDir),
-    ...submissionFunctions(waitPublishers),
+    ...submissionFunctions({ ...waitPublishers, ...communityPublishers }),
+    ...communityFunctions(),
+    ...moderationFunctions(),
     ...waitFunctions(),
     ...cameraFunctions(surroundings.fetch),
   };

@@ -34,6 +34,12 @@ export const refusalReasonSchema = z.enum([
   'cooldown',
   'implausible',
   'alreadyTimed',
+
+  'flood',
+  'nameNeeded',
+  'imageTooLarge',
+  'imageUnreadable',
+  'gone',
 ]);
 export type RefusalReason = z.infer<typeof refusalReasonSchema>;
 

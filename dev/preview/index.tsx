@@ -8,6 +8,7 @@ import { devStack, testStack } from '../stack/stacks';
 import { devActions, SOFIA } from '../standIns/devActions';
 import { emulatedBackend } from '../standIns/emulatedBackend';
 import { createStandIns } from '../standIns/standIns';
+import { browserImagePicker } from './browserImagePicker';
 
 const stack =
   Number(window.location.port) === testStack.ports.preview
@@ -35,7 +36,9 @@ function rootAt(id: string) {
   return createRoot(element);
 }
 
-rootAt('phone').render(<App services={services} />);
+rootAt('phone').render(
+  <App services={{ ...services, imagePicker: browserImagePicker }} />,
+);
 rootAt('controls').render(
   <>
     <strong>Stand-ins for the road</strong>

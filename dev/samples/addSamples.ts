@@ -5,6 +5,7 @@ import { standInListings } from '../cameras/standInCameras';
 import { loopbackFetch } from '../functions/loopbackFetch';
 import type { Admin } from '../stack/admin';
 import { addressOf, type Stack } from '../stack/stacks';
+import { addSampleCommunity } from './community';
 import { addSampleWaits } from './waits';
 
 /** The real catalogue, but with every camera at the stand-in. */
@@ -16,4 +17,5 @@ export async function addSamples({ db }: Admin, stack: Stack): Promise<void> {
   await addCatalogue(db, stack);
   await checkCameras(db, loopbackFetch, Date.now());
   await addSampleWaits(db, stack);
+  await addSampleCommunity(db);
 }

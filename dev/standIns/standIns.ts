@@ -1,10 +1,12 @@
 import { FakeBilling } from './FakeBilling';
 import { FakeConnection } from './FakeConnection';
 import { FakeDisplay } from './FakeDisplay';
+import { FakeImagePicker } from './FakeImagePicker';
 import { FakeLocation } from './FakeLocation';
 import { FakePush } from './FakePush';
 import { FakeVoice } from './FakeVoice';
 import { MapStandIn } from './map/MapStandIn';
+import { PagerStandIn } from './PagerStandIn';
 import { StreamStandIn } from './StreamStandIn';
 
 /** In place of all that only a phone has, for the browser preview and the tests. */
@@ -16,8 +18,10 @@ export function createStandIns() {
     voice: new FakeVoice(),
     push: new FakePush(),
     billing: new FakeBilling(),
+    imagePicker: new FakeImagePicker(),
     CameraStream: StreamStandIn,
     RouteMap: MapStandIn,
+    Pager: PagerStandIn,
   };
 }
 export type StandIns = ReturnType<typeof createStandIns>;

@@ -5,9 +5,11 @@ import type { Services } from '../shared/types/services';
 import { CameraStream } from './CameraStream';
 import { connection } from './connection';
 import { display } from './display';
+import { imagePicker } from './imagePicker';
 import { localPush } from './localPush';
 import { location } from './location';
 import { noBilling } from './noBilling';
+import { Pager } from './Pager';
 import { voice } from './voice';
 import { RouteMap } from './RouteMap';
 
@@ -22,7 +24,9 @@ export function deviceServices(backend: Backend): Services {
     voice,
     push: localPush,
     billing: noBilling,
+    imagePicker,
     CameraStream,
     RouteMap,
+    Pager,
   };
 }

@@ -13,6 +13,12 @@ import { SignInScreen } from '../features/account/screens/SignInScreen';
 import { BorderDetailScreen } from '../features/borders/screens/BorderDetailScreen';
 import { CameraScreen } from '../features/borders/screens/CameraScreen';
 import { PaywallScreen } from '../features/premium/screens/PaywallScreen';
+import { BlockedDriversScreen } from '../features/community/screens/BlockedDriversScreen';
+import { ChannelScreen } from '../features/community/screens/ChannelScreen';
+import { NewTipScreen } from '../features/community/screens/NewTipScreen';
+import { FlagScreen } from '../features/moderation/screens/FlagScreen';
+import { ModerationQueueScreen } from '../features/moderation/screens/ModerationQueueScreen';
+import { PromoteReportScreen } from '../features/moderation/screens/PromoteReportScreen';
 import { useAppTheme, type AppTheme } from '../shared/constants/theme';
 import type { StackRoutes } from '../shared/types/navigation';
 import { Tabs } from './Tabs';
@@ -44,6 +50,12 @@ export function Navigator() {
         <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="BorderDetail" component={BorderDetailScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen name="Channel" component={ChannelScreen} />
+        <Stack.Screen name="BlockedDrivers" component={BlockedDriversScreen} />
+        <Stack.Screen
+          name="ModerationQueue"
+          component={ModerationQueueScreen}
+        />
 
         {/* On iOS, any other kind of modal would cover dialogs and the toast. */}
         <Stack.Group
@@ -56,6 +68,9 @@ export function Navigator() {
           <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="NewTip" component={NewTipScreen} />
+          <Stack.Screen name="Flag" component={FlagScreen} />
+          <Stack.Screen name="PromoteReport" component={PromoteReportScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -7,6 +7,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueueBar } from '../features/borders/components/queue/QueueBar';
 import { BordersScreen } from '../features/borders/screens/BordersScreen';
+import { CommunityScreen } from '../features/community/screens/CommunityScreen';
 import { Icon } from '../shared/components/Icon';
 import { useAppTheme } from '../shared/constants/theme';
 import { useWords } from '../shared/hooks/useWords';
@@ -54,6 +55,11 @@ export function Tabs() {
         name="Borders"
         component={BordersScreen}
         options={tab(t('borders.title'), 'boom-gate')}
+      />
+      <Tab.Screen
+        name="Community"
+        component={CommunityScreen}
+        options={tab(t('community.title'), 'forum')}
       />
     </Tab.Navigator>
   );

@@ -1,3 +1,4 @@
+import { useDrafts } from './drafts';
 import { loadOutbox } from './outbox';
 import { loadOwnChanges } from './ownChanges';
 import { usePlanner, usePlannerRoads } from './planner';
@@ -5,6 +6,7 @@ import { useQueueTimer } from './queueTimer';
 import { useSession } from './session';
 import { useSettings } from './settings';
 
+<<<<<<< ours
 const phoneStores = [
   useSession,
   useSettings,
@@ -12,6 +14,11 @@ const phoneStores = [
   usePlanner,
   usePlannerRoads,
 ];
+||||||| base
+const phoneStores = [useSession, useSettings, useQueueTimer];
+=======
+const phoneStores = [useSession, useSettings, useDrafts, useQueueTimer];
+>>>>>>> theirs
 
 export async function loadStores(): Promise<void> {
   await Promise.all([

@@ -1,9 +1,13 @@
 import type { Tour } from '../Visit';
 import { account } from './account';
 import { borders, queue } from './borders';
+import { chat, moderation, tips } from './community';
 
 export const TOURS: Record<string, Tour> = {
   account,
   borders,
   queue,
+  chat,
+  tips,
+  moderation,
 };

@@ -2,17 +2,21 @@ import type { en } from '../en';
 import account from './account.json';
 import borders from './borders.json';
 import common from './common.json';
+import community from './community.json';
 import costs from './costs.json';
 import routes from './routes.json';
 import premium from './premium.json';
 import weather from './weather.json';
+import moderation from './moderation.json';
 
 export const de: typeof en = {
   ...common,
   account,
   borders,
   routes,
+  community,
   costs,
   premium,
   weather,
+  moderation,
 };

@@ -1,10 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ChannelId } from '@kervan/domain/community/channel';
+import type { TipPayload } from '@kervan/domain/community/tip';
+import type { Target } from '@kervan/domain/moderation/target';
 import type { Route } from '@kervan/domain/routes/route';
 
 export type TabRoutes = {
   Borders: undefined;
   Map: undefined;
+  Community: undefined;
 };
 
 export type StackRoutes = {
@@ -25,6 +29,14 @@ export type StackRoutes = {
 
   /** Without a route, it shows the drive that is under way. */
   Navigation: { route?: Route } | undefined;
+
+  Channel: { channelId: ChannelId };
+  NewTip: undefined;
+  BlockedDrivers: undefined;
+
+  Flag: Target;
+  ModerationQueue: undefined;
+  PromoteReport: { reportId: string; tip: TipPayload };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

@@ -1,6 +1,6 @@
 // Everything that an entry point hands to the app. Release builds get the real
 // things from src/device; the browser preview and the tests get stand-ins.
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import type { Fix } from '@kervan/domain/geo';
 import type { Language } from '@kervan/domain/language';
 import type { Backend } from '../services/backend';
@@ -53,6 +53,17 @@ export interface CameraStreamProps {
   onError(): void;
 }
 
+export interface ImagePickerService {
+  /** A photo from the gallery, downsized, as base64. Null if the driver cancels. */
+  pick(): Promise<string | null>;
+}
+
+export interface PagerProps {
+  page: number;
+  onPageChange(page: number): void;
+  children: ReactElement[];
+}
+
 export interface Services {
   backend: Backend;
   phoneLanguage: Language;
@@ -62,6 +73,8 @@ export interface Services {
   voice: VoiceService;
   push: PushService;
   billing: BillingService;
+  imagePicker: ImagePickerService;
   CameraStream: ComponentType<CameraStreamProps>;
   RouteMap: ComponentType<RouteMapProps>;
+  Pager: ComponentType<PagerProps>;
 }

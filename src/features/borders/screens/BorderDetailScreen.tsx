@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../../shared/types/navigation';
 import { useQueueTimer } from '../../../store/queueTimer';
 import { CameraStrip } from '../components/cameras/CameraStrip';
 import { AllQueues } from '../components/detail/AllQueues';
+import { BorderChatLink } from '../components/detail/BorderChatLink';
 import { FavouriteButton } from '../components/detail/FavouriteButton';
 import { GateFacts } from '../components/detail/GateFacts';
 import { NeighbourGates } from '../components/detail/NeighbourGates';
@@ -68,6 +69,7 @@ function GateDetail({ gate }: { gate: Gate }) {
       <PastAndAhead outlook={outlook} now={now} />
       <TypicalWeek outlook={outlook} now={now} />
       <AllQueues outlook={outlook} now={now} />
+      <BorderChatLink gate={gate} />
       <ReportList gate={gate} now={now} />
       <GateFacts gate={gate} />
       <Disclaimer />

@@ -11,6 +11,7 @@ import { Text } from '../../../../shared/components/Text';
 import { space } from '../../../../shared/constants/theme';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { useOwnReports, useReports } from '../../hooks/useReports';
+import { FlagReportButton } from './FlagReportButton';
 import { ReportSummary } from './ReportSummary';
 
 interface Props {
@@ -58,6 +59,7 @@ export function ReportList({ gate, now }: Props) {
                   <ReportSummary gate={gate} report={report} now={now} />
                   {sent && <DeliveryStatus item={sent} />}
                 </Column>
+                {!sent && <FlagReportButton reportId={report.id} />}
               </Row>
             );
           })}
