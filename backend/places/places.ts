@@ -3,20 +3,19 @@ import type { Point } from '@kervan/domain/geo';
 import type {
   Amenity,
   AmenityKind,
-  FoundPlace,
   PlaceSearch,
 } from '@kervan/domain/routes/requests';
 import { bundledGates } from '../gates/catalogue';
 import { AMENITIES, lazily, readGenerated, TOWNS } from '../routing/generated';
 import { indexByPosition } from './nearby';
-import { foundTown, indexPlaces } from './search';
+import { foundTown, indexPlaces, type KnownPlace } from './search';
 
 export interface Places {
-  search(request: PlaceSearch): Promise<FoundPlace[]>;
+  search(request: PlaceSearch): Promise<KnownPlace[]>;
   /** Exact names only, for picking places out of a sentence. */
-  named(name: string): Promise<FoundPlace[]>;
+  named(name: string): Promise<KnownPlace[]>;
   /** The nearest first. */
-  townsNear(point: Point, withinKm: number): Promise<FoundPlace[]>;
+  townsNear(point: Point, withinKm: number): Promise<KnownPlace[]>;
   /** The nearest first. There are none until real roads are built. */
   amenitiesNear(
     kind: AmenityKind,

@@ -1,7 +1,7 @@
 // Finds towns and gates by name. uFuzzy finds the names that could be meant;
 // they are ranked here by how well each fits and how well known the place is.
 import UFuzzy from '@leeoniya/ufuzzy';
-import { rollups, max } from 'd3-array';
+import { group, max, rollups } from 'd3-array';
 import type { Gate } from '@kervan/domain/gates/gate';
 import type { FoundPlace } from '@kervan/domain/routes/requests';
 import type { GazetteerTown } from '../routing/generated';
@@ -16,17 +16,19 @@ const POINTS = { whole: 7, beginning: 4, laterWord: 3, typo: 1, ownName: 1 };
 const WORDS_FOR_GATE =
   /\b((sinir|gumruk) kapisi|grenzue?bergang|border crossing)\b/;
 
+export type KnownPlace = FoundPlace & { population: number };
+
 interface Name {
   key: string;
-  place: FoundPlace;
+  place: KnownPlace;
   points: number;
 }
 
 export interface PlaceIndex {
   /** Forgives a typo. "Ereğli Konya" narrows to a province. */
-  search(query: string): FoundPlace[];
+  search(query: string): KnownPlace[];
   /** Only places with exactly this name in some language, the best known first. */
-  named(name: string): FoundPlace[];
+  named(name: string): KnownPlace[];
 }
 
 export function foundTown({
@@ -35,8 +37,9 @@ export function foundTown({
   lng,
   country,
   province,
-}: GazetteerTown): FoundPlace {
-  return { label, lat, lng, country, province, gateId: null };
+  population,
+}: GazetteerTown): KnownPlace {
+  return { label, lat, lng, country, province, population, gateId: null };
 }
 
 function namesOfTown(town: GazetteerTown): Name[] {
@@ -66,6 +69,7 @@ function namesOfGate({
     lng,
     country: countryB,
     province: null,
+    population: GATE_POPULATION,
     gateId: id,
   };
   const points = Math.log10(GATE_POPULATION) + POINTS.ownName;
@@ -87,7 +91,7 @@ function fit(key: string, typed: string): number {
   return Math.abs(key.length - typed.length) <= 1 ? POINTS.typo : -POINTS.typo;
 }
 
-function ranked(names: Name[], typed: string): FoundPlace[] {
+function ranked(names: Name[], typed: string): KnownPlace[] {
   return rollups(
     names,
     ofPlace => max(ofPlace, ({ key, points }) => points + fit(key, typed)) ?? 0,
@@ -100,10 +104,11 @@ function ranked(names: Name[], typed: string): FoundPlace[] {
 export function indexPlaces(towns: GazetteerTown[], gates: Gate[]): PlaceIndex {
   const names = [...gates.flatMap(namesOfGate), ...towns.flatMap(namesOfTown)];
   const keys = names.map(({ key }) => key);
+  const byKey = group(names, ({ key }) => key);
   // One error in each word, which must match from its first letter.
   const fuzzy = new UFuzzy({ intraMode: 1, interLft: 2 });
 
-  function resembling(typed: string): FoundPlace[] {
+  function resembling(typed: string): KnownPlace[] {
     const found = fuzzy.filter(keys, typed) ?? [];
     return ranked(
       found.flatMap(index => names[index] ?? []),
@@ -111,7 +116,7 @@ export function indexPlaces(towns: GazetteerTown[], gates: Gate[]): PlaceIndex {
     );
   }
 
-  function inProvince(typed: string): FoundPlace[] {
+  function inProvince(typed: string): KnownPlace[] {
     const [, town, province] = /^(.+) (\S+)$/.exec(typed) ?? [];
     if (!town || !province) {
       return [];
@@ -129,10 +134,7 @@ export function indexPlaces(towns: GazetteerTown[], gates: Gate[]): PlaceIndex {
     },
     named(name) {
       const typed = searchKey(name);
-      return ranked(
-        names.filter(({ key }) => key === typed),
-        typed,
-      );
+      return ranked(byKey.get(typed) ?? [], typed);
     },
   };
 }
