@@ -14,16 +14,18 @@ interface Props {
   country: Country | null;
   amount: string;
   missing: boolean;
+  startsOpen?: boolean;
 }
 
 /** A country and one amount. It opens to its children. */
 export function CountryRow({
   country,
+  startsOpen = false,
   children,
   ...price
 }: PropsWithChildren<Props>) {
   const { t, format } = useWords();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(startsOpen);
   const name = country ? format.country(country) : t('costs.kind.extra');
   return (
     <>

@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { roadPrices } from '@kervan/domain/costs/roadPrices';
 import type { CountryCost, Tariffs } from '@kervan/domain/costs/tariff';
+import type { Country } from '@kervan/domain/countries';
 import { HOUR } from '@kervan/domain/time/units';
 import type { Vehicle } from '@kervan/domain/vehicle';
 import { RowsCard } from '../../../../shared/components/Card';
 import { Column } from '../../../../shared/components/Layout';
 import { Notice } from '../../../../shared/components/Notice';
-import { Section } from '../../../../shared/components/Section';
-import { Text } from '../../../../shared/components/Text';
 import { space } from '../../../../shared/constants/theme';
 import { useLanguage } from '../../../../shared/hooks/useLanguage';
 import { useNow } from '../../../../shared/hooks/useNow';
@@ -53,45 +52,43 @@ function PricesAndRules({
   );
 }
 
-/** Every country with its price for the driver's fuel. Each opens to its prices and rules. */
-export function CountryPrices({
-  tariffs,
-  vehicle,
-}: {
+interface Props {
   tariffs: Tariffs;
   vehicle: Vehicle;
-}) {
+  /** Stands on top, already open. */
+  first?: Country;
+}
+
+/** Every country with its price for the driver's fuel. Each opens to its prices and rules. */
+export function CountryPrices({ tariffs, vehicle, first }: Props) {
   const words = useWords();
   const { t, format } = words;
-  const { compare } = new Intl.Collator(useLanguage());
-  const byName = Object.values(tariffs).sort((a, b) =>
-    compare(format.country(a.country), format.country(b.country)),
+  const collator = new Intl.Collator(useLanguage());
+  const sortKey = ({ country }: CountryCost) =>
+    country === first ? '' : format.country(country);
+  const listed = Object.values(tariffs).sort((a, b) =>
+    collator.compare(sortKey(a), sortKey(b)),
   );
-  if (byName.length === 0) {
+  if (listed.length === 0) {
     return <Notice text={t('costs.prices.none')} />;
   }
   return (
-    <Section title={t('costs.prices.title')}>
-      <Text tone="neutral">
-        {t(`vehicleClass.${vehicle.vehicleClass}`)} ·{' '}
-        {t(`costs.fuel.${vehicle.fuelType}`)}
-      </Text>
-      <RowsCard>
-        {byName.map(tariff => {
-          const { amount } = fuelEntry(tariff, vehicle.fuelType, words);
-          return (
-            <CountryRow
-              key={tariff.country}
-              country={tariff.country}
-              amount={amount ?? t('costs.priceMissing')}
-              missing={amount === null}
-            >
-              <PricesAndRules tariff={tariff} vehicle={vehicle} />
-            </CountryRow>
-          );
-        })}
-      </RowsCard>
-    </Section>
+    <RowsCard>
+      {listed.map(tariff => {
+        const { amount } = fuelEntry(tariff, vehicle.fuelType, words);
+        return (
+          <CountryRow
+            key={tariff.country}
+            country={tariff.country}
+            amount={amount ?? t('costs.priceMissing')}
+            missing={amount === null}
+            startsOpen={tariff.country === first}
+          >
+            <PricesAndRules tariff={tariff} vehicle={vehicle} />
+          </CountryRow>
+        );
+      })}
+    </RowsCard>
   );
 }
 

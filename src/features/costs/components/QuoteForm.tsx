@@ -1,0 +1,41 @@
+import { checkDates } from '@kervan/domain/trips/checks';
+import type { Draft } from '@kervan/domain/trips/draft';
+import { RowsCard } from '../../../shared/components/Card';
+import { useNow } from '../../../shared/hooks/useNow';
+import { setPreferences } from '../../../store/settings';
+import { changeQuote } from '../hooks/useQuoteDraft';
+import { DepartureField } from './travel/DepartureField';
+import { TownField } from './travel/TownField';
+import { VehicleField } from './travel/VehicleField';
+
+interface Props {
+  draft: Draft;
+  /** Null while there is no route. */
+  arrivalAt: number | null;
+}
+
+export function QuoteForm({ draft, arrivalAt }: Props) {
+  const problems = checkDates(draft, { now: useNow(), arrivalAt });
+  return (
+    <RowsCard>
+      <TownField draft={draft} way="out" onChange={changeQuote} />
+      <TownField draft={draft} way="back" onChange={changeQuote} />
+      <DepartureField
+        draft={draft}
+        way="out"
+        problem={problems.out}
+        onChange={changeQuote}
+      />
+      <DepartureField
+        draft={draft}
+        way="back"
+        problem={problems.back}
+        onChange={changeQuote}
+      />
+      <VehicleField
+        vehicle={draft.vehicle}
+        onChange={vehicle => setPreferences({ vehicle })}
+      />
+    </RowsCard>
+  );
+}
