@@ -1,15 +1,15 @@
-import { Image, StyleSheet, TextInput } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import type { ChannelId } from '@kervan/domain/community/channel';
 import { MAX_POST_LENGTH } from '@kervan/domain/community/post';
 import { FailureNotice } from '../../../../shared/components/FailureNotice';
 import { IconButton } from '../../../../shared/components/IconButton';
 import { Row } from '../../../../shared/components/Layout';
+import { MessageInput } from '../../../../shared/components/MessageInput';
 import { Text } from '../../../../shared/components/Text';
 import {
   corner,
   space,
   TOUCH_TARGET,
-  useAppTheme,
 } from '../../../../shared/constants/theme';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { useComposer } from '../../hooks/useComposer';
@@ -34,14 +34,8 @@ function Attachment({ image, onRemove }: { image: string; onRemove(): void }) {
 
 export function Composer({ channelId }: { channelId: ChannelId }) {
   const { t, format } = useWords();
-  const { colors, fonts } = useAppTheme();
   const composer = useComposer(channelId);
   const { image, pickImage, send, charactersOver } = composer;
-  const inputColours = {
-    color: colors.onSurface,
-    backgroundColor: colors.surface,
-    borderColor: colors.outline,
-  };
 
   return (
     <>
@@ -64,14 +58,10 @@ export function Composer({ channelId }: { channelId: ChannelId }) {
           disabled={!pickImage}
           onPress={() => pickImage?.()}
         />
-        <TextInput
-          multiline
-          aria-label={t('community.message')}
-          placeholder={t('community.message')}
-          placeholderTextColor={colors.onSurfaceVariant}
+        <MessageInput
+          label={t('community.message')}
           value={composer.text}
           onChangeText={composer.setText}
-          style={[styles.input, fonts.bodyLarge, inputColours]}
         />
         <IconButton
           filled
@@ -88,15 +78,5 @@ export function Composer({ channelId }: { channelId: ChannelId }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end', marginHorizontal: -space.sm },
-  input: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    maxHeight: 120,
-    borderWidth: 1,
-    borderRadius: corner.xl,
-    paddingHorizontal: space.md,
-    paddingTop: space.sm + space.xs,
-    paddingBottom: space.sm + space.xs,
-  },
   thumbnail: { width: 64, height: TOUCH_TARGET, borderRadius: corner.sm },
 });
