@@ -62,12 +62,14 @@ export function eraseFlag(db: Firestore, key: FlagKey): Promise<void> {
     }
     const { status, entry } = await readTarget(db, transaction, flag);
     transaction.delete(ref);
-    if (entry) {
-      const flags = entry.flags.filter(({ userId }) => userId !== key.userId);
-      transaction.update(queueEntryRef(db, flag), {
-        flags,
-        waiting: entry.waiting && (flags.length > 0 || status === 'flagged'),
-      });
+    if (!entry) {
+      return;
+    }
+    const flags = entry.flags.filter(({ userId }) => userId !== key.userId);
+    if (entry.waiting && flags.length === 0 && status !== 'flagged') {
+      transaction.delete(queueEntryRef(db, flag));
+    } else {
+      transaction.update(queueEntryRef(db, flag), { flags });
     }
   });
 }
