@@ -6,8 +6,8 @@ import { itinerariesOf, pricePlan } from '@kervan/domain/trips/itinerary';
 import { journeyRequests } from '@kervan/domain/trips/journeys';
 import type { Travel } from '@kervan/domain/trips/plan';
 import { useServices } from '../../../shared/services/ServicesContext';
-import { useTariffs } from './useTariffs';
 import { useGateConditions } from '../../routes/hooks/useGateConditions';
+import { useTariffs } from '../../routes/hooks/useTariffs';
 import { journeyQuery } from '../api/keptJourneys';
 
 function useJourneys(travel: Travel | null) {

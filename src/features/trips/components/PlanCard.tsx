@@ -4,7 +4,6 @@ import type { Draft } from '@kervan/domain/trips/draft';
 import type { SavedPlan } from '@kervan/domain/trips/savedPlan';
 import { Badge } from '../../../shared/components/Badge';
 import { RowsCard } from '../../../shared/components/Card';
-import { ChangeStatus } from '../../../shared/components/ChangeStatus';
 import { Icon } from '../../../shared/components/Icon';
 import { Column, Row } from '../../../shared/components/Layout';
 import { Text } from '../../../shared/components/Text';
@@ -13,6 +12,7 @@ import type { OwnDocument } from '../../../shared/hooks/useOwnDocuments';
 import { useWords } from '../../../shared/hooks/useWords';
 import { headlineWords } from '../../costs/utils/totalWords';
 import { planDates, planTitle } from '../utils/planWords';
+import { PlanDelivery } from './PlanDelivery';
 
 function SavedTotal({ plan }: { plan: SavedPlan }) {
   const words = useWords();
@@ -70,7 +70,7 @@ export function PlanCard({ plan, saved, onPress }: Props) {
       </TouchableRipple>
       {change && change.delivery.state !== 'sent' && (
         <Column style={styles.padded}>
-          <ChangeStatus change={change} />
+          <PlanDelivery change={change} />
         </Column>
       )}
     </RowsCard>

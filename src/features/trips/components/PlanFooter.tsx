@@ -5,7 +5,6 @@ import type { CompleteDraft } from '@kervan/domain/trips/draft';
 import { toSavedPlan } from '@kervan/domain/trips/savedPlan';
 import { Badge } from '../../../shared/components/Badge';
 import { Button } from '../../../shared/components/Button';
-import { ChangeStatus } from '../../../shared/components/ChangeStatus';
 import { FailureNotice } from '../../../shared/components/FailureNotice';
 import { Column, Row } from '../../../shared/components/Layout';
 import { Text } from '../../../shared/components/Text';
@@ -15,6 +14,7 @@ import { showToast } from '../../../store/toast';
 import { CostHeadline } from '../../costs/components/CostHeadline';
 import type { PlanEditor } from '../hooks/usePlanEditor';
 import type { WorkedOut } from '../../costs/hooks/useWorkedOut';
+import { PlanDelivery } from './PlanDelivery';
 
 function SavedBadge({ pending }: { pending: boolean }) {
   const { t } = useWords();
@@ -58,7 +58,7 @@ export function PlanFooter({
   return (
     <>
       <FailureNotice error={save.error} />
-      {delivery === 'failed' && <ChangeStatus change={change} />}
+      {change && delivery === 'failed' && <PlanDelivery change={change} />}
       <Row style={styles.row}>
         <Column fill>
           {cost ? (

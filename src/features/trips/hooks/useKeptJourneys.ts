@@ -6,6 +6,7 @@ import { useOnline } from '../../../shared/hooks/useOnline';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { logFailure } from '../../../shared/utils/log';
 import { usePlanDrafts } from '../../../store/planDrafts';
+import { useQuote } from '../../../store/quote';
 import { keepOnly } from '../../costs/api/keptJourneys';
 import { usePlans } from './usePlans';
 
@@ -18,7 +19,12 @@ export function useKeptJourneys(): void {
 
   useEffect(() => {
     if (known) {
-      const drafts = Object.values(usePlanDrafts.getState()).filter(isComplete);
+      const drafts = [
+        ...Object.values(usePlanDrafts.getState()),
+        useQuote.getState().draft,
+      ]
+        .filter(draft => draft !== null)
+        .filter(isComplete);
       const requests = [...plans.map(({ value }) => value), ...drafts].flatMap(
         journeyRequests,
       );

@@ -15,5 +15,6 @@ export function usePlans() {
     /** False until the list has been read, from the phone or the server. */
     known: guest || feed.data !== undefined,
     mayAdd: premium || plans.length < FREE_PLANS,
+    overLimit: !premium && plans.length > FREE_PLANS,
   };
 }
