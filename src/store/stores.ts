@@ -6,19 +6,14 @@ import { useQueueTimer } from './queueTimer';
 import { useSession } from './session';
 import { useSettings } from './settings';
 
-<<<<<<< ours
 const phoneStores = [
   useSession,
   useSettings,
   useQueueTimer,
   usePlanner,
   usePlannerRoads,
+  useDrafts,
 ];
-||||||| base
-const phoneStores = [useSession, useSettings, useQueueTimer];
-=======
-const phoneStores = [useSession, useSettings, useDrafts, useQueueTimer];
->>>>>>> theirs
 
 export async function loadStores(): Promise<void> {
   await Promise.all([
