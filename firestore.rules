@@ -183,6 +183,65 @@ service cloud.firestore {
           && get(/databases/$(database)/documents/tips/$(tipId)).data.status == 'visible';
       }
 
+      // Rules cannot count documents. So a plan is written together with the
+      // list of the driver's plans, and the limit is held on that one document.
+      match /lists/plans {
+        function planExists(planId) {
+          return existsAfter(/databases/$(database)/documents/users/$(userId)/plans/$(planId));
+        }
+
+        function followsThePlans(before, after) {
+          let added = after.removeAll(before);
+          let removed = before.removeAll(after);
+          return added.size() + removed.size() <= 1
+            && (removed.size() == 0 || !planExists(removed[0]))
+            && (added.size() == 0
+              || (planExists(added[0]) && (after.size() == 1 || ownProfile().premium)));
+        }
+
+        allow create, update: if mayWrite(userId)
+          && hasExactly(request.resource.data, ['ids'])
+          && followsThePlans(resource == null ? [] : resource.data.ids, request.resource.data.ids);
+      }
+
+      match /plans/{planId} {
+        function isListed() {
+          return planId in
+            getAfter(/databases/$(database)/documents/users/$(userId)/lists/plans).data.ids;
+        }
+
+        function isList(value, longest) {
+          return value is list && value.size() <= longest;
+        }
+
+        function isWay(way) {
+          return hasExactly(way, ['departureAt', 'stops', 'gateIds'])
+            && way.departureAt is number
+            && isList(way.stops, 20)
+            && isList(way.gateIds, 30);
+        }
+
+        function isPlan(plan) {
+          return hasExactly(plan, ['origin', 'destination', 'vehicle', 'budget', 'out', 'back',
+              'bought', 'costTotalEur', 'costComplete', 'updatedAt'])
+            && isText(plan.origin.label, 120)
+            && isText(plan.destination.label, 120)
+            && isVehicle(plan.vehicle)
+            && isList(plan.budget.extras, 30)
+            && isWay(plan.out)
+            && (plan.back == null
+              || (isWay(plan.back) && plan.out.stops.size() + plan.back.stops.size() <= 20))
+            && isList(plan.bought, 200)
+            && (plan.costTotalEur == null || plan.costTotalEur is number)
+            && plan.costComplete is bool
+            && plan.updatedAt is int;
+        }
+
+        allow read: if isOwner(userId);
+        allow create, update: if mayWrite(userId) && isPlan(request.resource.data) && isListed();
+        allow delete: if mayWrite(userId) && !isListed();
+      }
+
       // A banned driver may submit, so that the verdict can tell them until when.
       match /submissions/{submissionId} {
         function namesQueue(payload) {

@@ -4,6 +4,7 @@ import { FakeDisplay } from './FakeDisplay';
 import { FakeImagePicker } from './FakeImagePicker';
 import { FakeLocation } from './FakeLocation';
 import { FakePush } from './FakePush';
+import { FakeReminders } from './FakeReminders';
 import { FakeVoice } from './FakeVoice';
 import { MapStandIn } from './map/MapStandIn';
 import { PagerStandIn } from './PagerStandIn';
@@ -17,6 +18,7 @@ export function createStandIns() {
     display: new FakeDisplay(),
     voice: new FakeVoice(),
     push: new FakePush(),
+    reminders: new FakeReminders(),
     billing: new FakeBilling(),
     imagePicker: new FakeImagePicker(),
     CameraStream: StreamStandIn,

@@ -8,6 +8,7 @@ import { display } from './display';
 import { imagePicker } from './imagePicker';
 import { localPush } from './localPush';
 import { location } from './location';
+import { reminders } from './reminders';
 import { noBilling } from './noBilling';
 import { Pager } from './Pager';
 import { voice } from './voice';
@@ -23,6 +24,7 @@ export function deviceServices(backend: Backend): Services {
     display,
     voice,
     push: localPush,
+    reminders,
     billing: noBilling,
     imagePicker,
     CameraStream,

@@ -4,6 +4,9 @@ import { useSessionSync } from '../features/account/hooks/useSessionSync';
 import { useQueueTiming } from '../features/borders/hooks/useQueueTiming';
 import { savedRoutes } from '../features/routes/api/savedRoutes';
 import { usePurchaseSync } from '../features/premium/hooks/usePurchaseSync';
+import { savedPlans } from '../features/trips/api/plans';
+import { useKeptJourneys } from '../features/trips/hooks/useKeptJourneys';
+import { useTripReminders } from '../features/trips/hooks/useTripReminders';
 import { useOutboxSender } from '../shared/services/outbox/useOutboxSender';
 import { useChangeSender } from '../shared/services/ownDocuments/useChangeSender';
 
@@ -14,7 +17,9 @@ export function BackgroundWork() {
   usePurchaseSync();
   usePush();
   useOutboxSender();
-  useChangeSender([savedRoutes]);
+  useChangeSender([savedRoutes, savedPlans]);
   useQueueTiming();
+  useKeptJourneys();
+  useTripReminders();
   return null;
 }

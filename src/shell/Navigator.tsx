@@ -19,6 +19,7 @@ import { NewTipScreen } from '../features/community/screens/NewTipScreen';
 import { FlagScreen } from '../features/moderation/screens/FlagScreen';
 import { ModerationQueueScreen } from '../features/moderation/screens/ModerationQueueScreen';
 import { PromoteReportScreen } from '../features/moderation/screens/PromoteReportScreen';
+import { PlanScreen } from '../features/trips/screens/PlanScreen';
 import { useAppTheme, type AppTheme } from '../shared/constants/theme';
 import type { StackRoutes } from '../shared/types/navigation';
 import { Tabs } from './Tabs';
@@ -50,6 +51,7 @@ export function Navigator() {
         <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="BorderDetail" component={BorderDetailScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen name="Plan" component={PlanScreen} />
         <Stack.Screen name="Channel" component={ChannelScreen} />
         <Stack.Screen name="BlockedDrivers" component={BlockedDriversScreen} />
         <Stack.Screen

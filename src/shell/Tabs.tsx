@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueueBar } from '../features/borders/components/queue/QueueBar';
 import { BordersScreen } from '../features/borders/screens/BordersScreen';
 import { CommunityScreen } from '../features/community/screens/CommunityScreen';
+import { TripScreen } from '../features/trips/screens/TripScreen';
 import { Icon } from '../shared/components/Icon';
 import { useAppTheme } from '../shared/constants/theme';
 import { useWords } from '../shared/hooks/useWords';
@@ -55,6 +56,11 @@ export function Tabs() {
         name="Borders"
         component={BordersScreen}
         options={tab(t('borders.title'), 'boom-gate')}
+      />
+      <Tab.Screen
+        name="Trip"
+        component={TripScreen}
+        options={tab(t('trips.title'), 'bag-suitcase')}
       />
       <Tab.Screen
         name="Community"

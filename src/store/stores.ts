@@ -1,6 +1,7 @@
 import { useDrafts } from './drafts';
 import { loadOutbox } from './outbox';
 import { loadOwnChanges } from './ownChanges';
+import { usePlanDrafts } from './planDrafts';
 import { usePlanner, usePlannerRoads } from './planner';
 import { useQueueTimer } from './queueTimer';
 import { useSession } from './session';
@@ -13,6 +14,7 @@ const phoneStores = [
   usePlanner,
   usePlannerRoads,
   useDrafts,
+  usePlanDrafts,
 ];
 
 export async function loadStores(): Promise<void> {

@@ -5,6 +5,7 @@ import community from './community.json';
 import costs from './costs.json';
 import routes from './routes.json';
 import premium from './premium.json';
+import trips from './trips.json';
 import weather from './weather.json';
 import moderation from './moderation.json';
 
@@ -16,6 +17,7 @@ export const en = {
   community,
   costs,
   premium,
+  trips,
   weather,
   moderation,
 };

@@ -6,6 +6,7 @@ import community from './community.json';
 import costs from './costs.json';
 import routes from './routes.json';
 import premium from './premium.json';
+import trips from './trips.json';
 import weather from './weather.json';
 import moderation from './moderation.json';
 
@@ -17,6 +18,7 @@ export const tr: typeof en = {
   community,
   costs,
   premium,
+  trips,
   weather,
   moderation,
 };

@@ -7,6 +7,7 @@ import type { Route } from '@kervan/domain/routes/route';
 
 export type TabRoutes = {
   Borders: undefined;
+  Trip: undefined;
   Map: undefined;
   Community: undefined;
 };
@@ -26,6 +27,9 @@ export type StackRoutes = {
   Camera: { gateId: string; cameraId: string };
 
   SavedRoutes: undefined;
+
+  /** An id that no plan has yet starts a new one. */
+  Plan: { planId: string };
 
   /** Without a route, it shows the drive that is under way. */
   Navigation: { route?: Route } | undefined;

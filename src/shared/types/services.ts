@@ -6,6 +6,7 @@ import type { Language } from '@kervan/domain/language';
 import type { Backend } from '../services/backend';
 import type { RouteMapProps } from './map';
 import type { BillingService } from './billing';
+import type { ReminderService } from './reminders';
 
 export type Unsubscribe = () => void;
 
@@ -72,6 +73,7 @@ export interface Services {
   display: DisplayService;
   voice: VoiceService;
   push: PushService;
+  reminders: ReminderService;
   billing: BillingService;
   imagePicker: ImagePickerService;
   CameraStream: ComponentType<CameraStreamProps>;

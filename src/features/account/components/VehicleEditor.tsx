@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { parseDecimal } from '@kervan/domain/input/decimal';
-import { consumptionRange } from '@kervan/domain/trips/consumption';
+import {
+  consumptionRange,
+  hasPlausibleConsumption,
+} from '@kervan/domain/trips/consumption';
 import {
   fuelTypeSchema,
   vehicleClassSchema,
@@ -18,16 +21,11 @@ interface Props {
   onChange(vehicle: Vehicle): void;
 }
 
-function isPlausible(vehicle: Vehicle): boolean {
-  const { min, max } = consumptionRange(vehicle);
-  return vehicle.consumption >= min && vehicle.consumption <= max;
-}
-
 /** A consumption that the driver typed stays, as long as it can still be true. */
 function changeKind(vehicle: Vehicle, change: Partial<Vehicle>): Vehicle {
   const changed = { ...vehicle, ...change };
   const typed = vehicle.consumption !== consumptionRange(vehicle).typical;
-  return typed && isPlausible(changed)
+  return typed && hasPlausibleConsumption(changed)
     ? changed
     : { ...changed, consumption: consumptionRange(changed).typical };
 }
@@ -66,7 +64,9 @@ function ConsumptionField({ vehicle, onChange }: Props) {
   const { min, max } = consumptionRange(vehicle);
 
   function type(text: string) {
-    const changed = isPlausible(withText(text)) ? withText(text) : vehicle;
+    const changed = hasPlausibleConsumption(withText(text))
+      ? withText(text)
+      : vehicle;
     setTyped({ text, consumption: changed.consumption });
     onChange(changed);
   }
@@ -81,7 +81,7 @@ function ConsumptionField({ vehicle, onChange }: Props) {
       value={shown}
       onChangeText={type}
       error={
-        isPlausible(withText(shown))
+        hasPlausibleConsumption(withText(shown))
           ? undefined
           : t('account.consumptionInvalid', { least: min, most: max })
       }
