@@ -11,6 +11,7 @@ const phoneStores = [
   useSession,
   useSettings,
   useQueueTimer,
+  useDrafts,
   usePlanner,
   usePlannerRoads,
   useDrafts,
