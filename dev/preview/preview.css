@@ -18,7 +18,6 @@
 body {
   display: flex;
   justify-content: center;
-  gap: 32px;
   height: 100vh;
   margin: 0;
   overflow: hidden;
@@ -34,7 +33,7 @@ body {
   flex-direction: column;
   gap: 8px;
   width: 260px;
-  padding-top: 24px;
+  padding: 24px 32px;
   color: white;
   font: 14px Inter-Regular;
 }

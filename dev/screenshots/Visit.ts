@@ -128,7 +128,10 @@ export class Visit {
   private async save(name: string): Promise<void> {
     await this.page.mouse.move(0, 0);
     await this.page.waitForTimeout(ANIMATIONS_END);
-    await this.page.evaluate(scaleText, this.look.textScale);
+    if (this.look.textScale !== 1) {
+      await this.page.evaluate(scaleText, this.look.textScale);
+      await this.page.waitForTimeout(ANIMATIONS_END);
+    }
     await this.page.screenshot({ path: `${this.folder}/${name}.png` });
     this.flaws.push(
       ...(await this.page.evaluate(findFlaws)).map(flaw => `${name}: ${flaw}`),
