@@ -1,5 +1,7 @@
-import { profileRef, readProfile, type Project } from './profiles';
+import { eraseDriverCommunity } from '../community/erase';
+import { SUBSCRIPTIONS } from '../premium/subscriptions';
 import { eraseDriverWaits } from '../waits/withdrawal';
+import { profileRef, readProfile, type Project } from './profiles';
 
 /** From here on the account can neither write nor sign in. */
 export async function requestDeletion(
@@ -22,7 +24,13 @@ async function eraseAccount(
   now: number,
 ): Promise<void> {
   const profile = profileRef(db, userId);
+  await eraseDriverCommunity(db, userId);
   await eraseDriverWaits(db, userId, now);
+  const subscriptions = await db
+    .collection(SUBSCRIPTIONS)
+    .where('userId', '==', userId)
+    .get();
+  await Promise.all(subscriptions.docs.map(({ ref }) => ref.delete()));
   for (const collection of await profile.listCollections()) {
     await db.recursiveDelete(collection);
   }

@@ -15,11 +15,17 @@ export function PrivacyRows() {
     <RowsCard>
       {signedIn && (
         <SwitchRow
-          icon="timer-outline"
           title={t('account.timeCrossings')}
           detail={t('account.timeCrossingsExplained')}
           value={consented}
           onChange={timeCrossings => setPreferences({ timeCrossings })}
+        />
+      )}
+      {signedIn && (
+        <ListRow
+          icon="account-cancel-outline"
+          title={t('community.blocked.title')}
+          onPress={() => navigate('BlockedDrivers')}
         />
       )}
       <ListRow

@@ -17,6 +17,13 @@ export function RoleRows() {
         detail={profile?.premium ? t('premium.active') : t('account.free')}
         onPress={() => navigate('Paywall')}
       />
+      {profile?.role === 'moderator' && (
+        <ListRow
+          icon="shield-check-outline"
+          title={t('moderation.title')}
+          onPress={() => navigate('ModerationQueue')}
+        />
+      )}
     </RowsCard>
   );
 }
