@@ -11,7 +11,6 @@ const phoneStores = [
   useSession,
   useSettings,
   useQueueTimer,
-  useDrafts,
   usePlanner,
   usePlannerRoads,
   useDrafts,
