@@ -2,6 +2,7 @@ import type { Tour } from '../Visit';
 import { account } from './account';
 import { borders, queue } from './borders';
 import { chat, moderation, tips } from './community';
+import { trips } from './trips';
 
 export const TOURS: Record<string, Tour> = {
   account,
@@ -10,4 +11,5 @@ export const TOURS: Record<string, Tour> = {
   chat,
   tips,
   moderation,
+  trips,
 };
