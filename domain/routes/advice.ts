@@ -44,9 +44,40 @@ export interface Advice {
 
 const isLive = ({ wait }: GateVisit) => wait.kind === 'live';
 
-/** Silence never earns a detour. */
+/** Silence never earns a detour, nor does a wait that may well be longer than it is said to be. */
 function restsOnLiveFigures({ takes, avoids }: Comparison): boolean {
-  return takes.every(isLive) && [...takes, ...avoids].some(isLive);
+  return (
+    takes.every(visit => isLive(visit) && !visit.wait.doubt) &&
+    [...takes, ...avoids].some(isLive)
+  );
+}
+
+export function isUsable({ visits }: ScoredOption): boolean {
+  return visits.every(visit => !visit.obstacle);
+}
+
+export function isFarAway({ arriveAt }: GateVisit, now: number): boolean {
+  return arriveAt - now > FAR_AWAY;
+}
+
+const shortestOf = (options: ScoredOption[]) =>
+  least(options, ({ drivingMin }) => drivingMin);
+
+/** The one to take, of usable options in the order of their scores. */
+export function recommended(
+  usable: ScoredOption[],
+  leavingNow: boolean,
+): ScoredOption | undefined {
+  const shortest = shortestOf(usable);
+  return (
+    shortest &&
+    usable.find(
+      option =>
+        !leavingNow ||
+        option === shortest ||
+        restsOnLiveFigures(compare(option, shortest)),
+    )
+  );
 }
 
 function leftOutOf(
@@ -102,7 +133,7 @@ function lookAhead(
   { leavingNow, departAt }: AdviceInput,
 ) {
   const lookAgainAt = best.visits.filter(
-    ({ arriveAt }) => leavingNow && arriveAt - departAt > FAR_AWAY,
+    visit => leavingNow && isFarAway(visit, departAt),
   );
   const betterOnArrival =
     lookAgainAt.length > 0
@@ -123,22 +154,19 @@ const NO_WAY_THROUGH: Omit<Advice, 'leftOut'> = {
   betterOnArrival: null,
 };
 
-export function adviseGates(input: AdviceInput): Advice {
-  const scored = scoreOptions(input);
-  const usable = scored.filter(({ visits }) =>
-    visits.every(visit => !visit.obstacle),
-  );
+/** The advice among options that `scoreOptions` has scored. */
+export function adviseAmong(
+  scored: ScoredOption[],
+  input: AdviceInput,
+): Advice {
+  const usable = scored.filter(isUsable);
   const leftOut = leftOutOf(scored, usable);
-  const shortest = least(usable, ({ drivingMin }) => drivingMin);
-  if (!shortest) {
+  const shortest = shortestOf(usable);
+  const best = recommended(usable, input.leavingNow);
+  if (!shortest || !best) {
     return { ...NO_WAY_THROUGH, leftOut };
   }
 
-  const mayWin = (option: ScoredOption) =>
-    !input.leavingNow ||
-    option === shortest ||
-    restsOnLiveFigures(compare(option, shortest));
-  const best = usable.find(mayWin) ?? shortest;
   const others = usable.filter(option => option !== best);
   const ranked = [best, ...others];
   return {
@@ -150,4 +178,8 @@ export function adviseGates(input: AdviceInput): Advice {
     ...explain(best, shortest, others),
     ...lookAhead(best, others, input),
   };
+}
+
+export function adviseGates(input: AdviceInput): Advice {
+  return adviseAmong(scoreOptions(input), input);
 }

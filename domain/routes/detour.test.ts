@@ -1,6 +1,36 @@
+import { bundledGates } from '../../backend/gates/catalogue';
+import { estimatesFrom, NOW, report } from '../../dev/waits/observations';
+import type { Observation } from '../waits/observation';
 import { judgeDetour } from './detour';
 
-const anHour = { extraMin: 60 };
+const anHour = {
+  gateId: 'hamzabeyli',
+  mainGateId: 'kapikule',
+  from: 'Sofia',
+  to: 'İstanbul',
+  extraKm: 60,
+  extraMin: 60,
+};
+
+function verdictOn(
+  here: Observation[],
+  atMainGate: Observation[],
+  closed = '',
+) {
+  return judgeDetour(anHour, {
+    gates: bundledGates.map(gate => ({ ...gate, active: gate.id !== closed })),
+    estimates: {
+      hamzabeyli: estimatesFrom('hamzabeyli', here),
+      kapikule: estimatesFrom('kapikule', atMainGate),
+    },
+    traveller: {
+      direction: 'toTR',
+      vehicleClass: 'car',
+      passportsQualify: false,
+    },
+    now: NOW,
+  });
+}
 
 test.each([
   [240, 'pays', 150],
@@ -9,7 +39,7 @@ test.each([
 ])(
   'against %i minutes at the main gate the verdict is %s',
   (atMainGate, kind, savedMin) => {
-    expect(judgeDetour(anHour, { here: 30, atMainGate })).toEqual({
+    expect(verdictOn([report(30)], [report(atMainGate)])).toEqual({
       kind,
       savedMin,
     });
@@ -17,5 +47,25 @@ test.each([
 );
 
 test('a silent gate gets no verdict', () => {
-  expect(judgeDetour(anHour, { here: null, atMainGate: 240 })).toBeNull();
+  expect(verdictOn([], [report(240)])).toBeNull();
+});
+
+test.each(['hamzabeyli', 'kapikule'])(
+  'there is no verdict while %s is closed',
+  closed => {
+    expect(verdictOn([report(30)], [report(240)], closed)).toBeNull();
+  },
+);
+
+test.each([{ stillWaiting: true }, { remote: true }])(
+  'a report with %j cannot make a detour pay',
+  details => {
+    expect(verdictOn([report(30, details)], [report(240)])).toBeNull();
+  },
+);
+
+test('a long lower bound at the main gate makes a detour pay', () => {
+  expect(
+    verdictOn([report(30)], [report(240, { stillWaiting: true })]),
+  ).toMatchObject({ kind: 'pays' });
 });

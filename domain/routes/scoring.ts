@@ -4,6 +4,7 @@ import { obstacleAt, type Obstacle, type Traveller } from '../gates/access';
 import type { Direction, Gate } from '../gates/gate';
 import { MINUTE } from '../time/units';
 import type { ExpectedWait } from '../waits/expectedWait';
+import type { WaitAt } from '../waits/waitAt';
 import {
   legsOf,
   optionsThrough,
@@ -11,6 +12,7 @@ import {
   type JourneyOption,
   type Leg,
 } from './journey';
+import type { RouteOutline } from './route';
 
 export interface AdviceInput {
   journey: Journey;
@@ -19,7 +21,7 @@ export interface AdviceInput {
   departAt: number;
   /** Scores by the waits at `departAt`, not by those expected on arrival. */
   leavingNow: boolean;
-  waitAt: (gate: Gate, direction: Direction, at: number) => ExpectedWait;
+  waitAt: WaitAt;
   requiredGateIds?: string[];
   /**
    * When a leg begun at `startAt` is over, for a trip with breaks and with a
@@ -55,7 +57,7 @@ function visitTo(
   gate: Gate,
   direction: Direction,
   arriveAt: number,
-  { waitAt, leavingNow, departAt, traveller }: AdviceInput,
+  { waitAt, leavingNow, departAt, traveller }: Omit<AdviceInput, 'journey'>,
 ): GateVisit {
   const waitOnArrival = waitAt(gate, direction, arriveAt);
   return {
@@ -66,6 +68,26 @@ function visitTo(
     waitOnArrival,
     obstacle: obstacleAt(gate, traveller, arriveAt),
   };
+}
+
+/** The gates of one settled route, such as a saved one, driven without rest. */
+export function visitsOn(
+  route: RouteOutline,
+  input: Omit<AdviceInput, 'journey'>,
+): GateVisit[] {
+  const visits: GateVisit[] = [];
+  let waitedMin = 0;
+  for (const { gateId, direction, atMin } of route.gates) {
+    const gate = input.gates.find(({ id }) => id === gateId);
+    if (gate) {
+      const arriveAt =
+        input.departAt + Math.round((atMin + waitedMin) * MINUTE);
+      const visit = visitTo(gate, direction, arriveAt, input);
+      visits.push(visit);
+      waitedMin += visit.wait.minutes;
+    }
+  }
+  return visits;
 }
 
 /** Null if a saved journey uses a gate that is no longer in the catalogue. */
