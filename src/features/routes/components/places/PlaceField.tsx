@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import type { Place } from '@kervan/domain/geo';
 import type { FoundPlace } from '@kervan/domain/routes/requests';
-import { Icon } from '../../../../shared/components/Icon';
-import { Column, Row } from '../../../../shared/components/Layout';
-import { Text } from '../../../../shared/components/Text';
-import { space, TOUCH_TARGET } from '../../../../shared/constants/theme';
+import {
+  FieldButton,
+  FieldError,
+} from '../../../../shared/components/FieldButton';
 import { useWords } from '../../../../shared/hooks/useWords';
 import type { IconName } from '../../../../shared/types/icon';
 import { PlaceSearch } from './PlaceSearch';
@@ -32,36 +30,16 @@ export function PlaceField({
 }: Props) {
   const { t } = useWords();
   const [searching, setSearching] = useState(false);
-  const shown = value?.label ?? t('routes.search.choose');
   return (
     <>
-      <TouchableRipple
-        role="button"
-        aria-label={`${label}: ${shown}`}
+      <FieldButton
+        label={label}
+        value={value?.label ?? t('routes.search.choose')}
+        empty={!value}
+        icon={icon}
         onPress={() => setSearching(true)}
-      >
-        <Row gap="md" style={styles.field}>
-          <Icon name={icon} size={22} />
-          <Column gap="none" fill>
-            <Text variant="bodySmall" tone="neutral">
-              {label}
-            </Text>
-            <Text variant="titleMedium" tone={value ? undefined : 'accent'}>
-              {shown}
-            </Text>
-          </Column>
-        </Row>
-      </TouchableRipple>
-      {error ? (
-        <Text
-          variant="bodySmall"
-          tone="bad"
-          aria-live="polite"
-          style={styles.error}
-        >
-          {error}
-        </Text>
-      ) : null}
+      />
+      {error ? <FieldError text={error} /> : null}
       {searching && (
         <PlaceSearch
           title={label}
@@ -76,12 +54,3 @@ export function PlaceField({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: {
-    minHeight: TOUCH_TARGET + space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-  },
-  error: { paddingHorizontal: space.md, paddingBottom: space.sm },
-});
