@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import type { Direction, Gate } from '../gates/gate';
 import { localTime, type LocalTime } from '../time/localTime';
+import { doubtSchema } from './doubt';
 
 export const confidenceSchema = z.enum(['high', 'medium', 'low']);
 export type Confidence = z.infer<typeof confidenceSchema>;
@@ -18,6 +19,7 @@ export type WaitRange = z.infer<typeof waitRangeSchema>;
 export const expectedWaitSchema = waitRangeSchema.extend({
   kind: z.enum(['live', 'forecast', 'allowance']),
   confidence: confidenceSchema,
+  doubt: doubtSchema.optional(),
 });
 export type ExpectedWait = z.infer<typeof expectedWaitSchema>;
 

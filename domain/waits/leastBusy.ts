@@ -2,6 +2,7 @@ import { least } from 'd3-array';
 import { obstacleAt, type Traveller } from '../gates/access';
 import type { Direction, Gate } from '../gates/gate';
 import { laneOf } from '../vehicle';
+import { doubtAbout } from './doubt';
 import { currentEstimate, type EstimatesByGate } from './gateEstimates';
 
 export interface LeastBusy {
@@ -34,7 +35,7 @@ export function leastBusy(
     });
 
   const best = least(
-    known.filter(({ lowerBound, remoteOnly }) => !lowerBound && !remoteOnly),
+    known.filter(estimate => !doubtAbout(estimate)),
     ({ minutes }) => minutes,
   );
   if (!best) {

@@ -3,6 +3,7 @@
 import type { Direction, Gate } from '../gates/gate';
 import { DAY, HOUR, MINUTE } from '../time/units';
 import type { Lane } from '../vehicle';
+import { doubtAbout } from './doubt';
 import type { Estimate } from './estimate';
 import { allowanceAt, type ExpectedWait, type WaitRange } from './expectedWait';
 import {
@@ -87,8 +88,17 @@ function forecastAt(outlook: Outlook, at: number): ExpectedWait | null {
   return { kind: 'forecast', confidence: vague ? 'low' : 'medium', ...range };
 }
 
-function liveWait({ minutes, low, high, confidence }: Estimate): ExpectedWait {
-  return { kind: 'live', minutes, low, high, confidence };
+function liveWait(estimate: Estimate): ExpectedWait {
+  const { minutes, low, high, confidence } = estimate;
+  const doubt = doubtAbout(estimate);
+  return {
+    kind: 'live',
+    minutes,
+    low,
+    high,
+    confidence,
+    ...(doubt && { doubt }),
+  };
 }
 
 /** For the wait right now, pass `now` as the arrival time too. */

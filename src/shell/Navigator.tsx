@@ -20,6 +20,7 @@ import { FlagScreen } from '../features/moderation/screens/FlagScreen';
 import { ModerationQueueScreen } from '../features/moderation/screens/ModerationQueueScreen';
 import { PromoteReportScreen } from '../features/moderation/screens/PromoteReportScreen';
 import { PlanScreen } from '../features/trips/screens/PlanScreen';
+import { SavedRoutesScreen } from '../features/routes/screens/SavedRoutesScreen';
 import { useAppTheme, type AppTheme } from '../shared/constants/theme';
 import type { StackRoutes } from '../shared/types/navigation';
 import { Tabs } from './Tabs';
@@ -52,6 +53,7 @@ export function Navigator() {
         <Stack.Screen name="BorderDetail" component={BorderDetailScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} />
         <Stack.Screen name="Channel" component={ChannelScreen} />
         <Stack.Screen name="BlockedDrivers" component={BlockedDriversScreen} />
         <Stack.Screen

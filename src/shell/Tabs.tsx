@@ -9,6 +9,7 @@ import { QueueBar } from '../features/borders/components/queue/QueueBar';
 import { BordersScreen } from '../features/borders/screens/BordersScreen';
 import { CommunityScreen } from '../features/community/screens/CommunityScreen';
 import { TripScreen } from '../features/trips/screens/TripScreen';
+import { PlannerScreen } from '../features/routes/screens/PlannerScreen';
 import { Icon } from '../shared/components/Icon';
 import { useAppTheme } from '../shared/constants/theme';
 import { useWords } from '../shared/hooks/useWords';
@@ -61,6 +62,12 @@ export function Tabs() {
         name="Trip"
         component={TripScreen}
         options={tab(t('trips.title'), 'bag-suitcase')}
+      />
+      <Tab.Screen
+        name="Map"
+        component={PlannerScreen}
+        // Out of sight, it need not rank the gates again at each estimate.
+        options={{ ...tab(t('routes.title'), 'map'), freezeOnBlur: true }}
       />
       <Tab.Screen
         name="Community"

@@ -14,6 +14,7 @@ import { BorderChatLink } from '../components/detail/BorderChatLink';
 import { FavouriteButton } from '../components/detail/FavouriteButton';
 import { GateFacts } from '../components/detail/GateFacts';
 import { NeighbourGates } from '../components/detail/NeighbourGates';
+import { RouteViaButton } from '../components/detail/RouteViaButton';
 import { WaitCard } from '../components/detail/WaitCard';
 import { DirectionChoice } from '../components/DirectionChoice';
 import { PastAndAhead } from '../components/history/PastAndAhead';
@@ -64,6 +65,7 @@ function GateDetail({ gate }: { gate: Gate }) {
           <PassportSwitch />
         </RowsCard>
       )}
+      <RouteViaButton gateId={gate.id} />
       <CameraStrip gateId={gate.id} direction={direction} />
       <NeighbourGates gate={gate} now={now} />
       <PastAndAhead outlook={outlook} now={now} />

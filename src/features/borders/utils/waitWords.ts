@@ -27,8 +27,12 @@ export function directionText(
 }
 
 /** To the nearest five minutes, as befits a figure that nobody has observed. */
+export function roughMinutes(minutes: number): number {
+  return Math.round(minutes / 5) * 5;
+}
+
 export function roughDuration({ format }: Words, minutes: number): string {
-  return format.duration(Math.round(minutes / 5) * 5);
+  return format.duration(roughMinutes(minutes));
 }
 
 /** "40 min – 1 h 30", rounded outwards so that it still holds its figure. */

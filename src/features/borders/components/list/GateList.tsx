@@ -2,14 +2,15 @@ import { useState, type PropsWithChildren } from 'react';
 import { unfoldedGates } from '@kervan/domain/gates/borders';
 import type { Gate } from '@kervan/domain/gates/gate';
 import { leastBusy } from '@kervan/domain/waits/leastBusy';
-import { Button } from '../../../../shared/components/Button';
 import { RowsCard } from '../../../../shared/components/Card';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { useSettings } from '../../../../store/settings';
+import { useDetours } from '../../hooks/useDetours';
 import { useTraveller } from '../../hooks/useTraveller';
 import { useWaits } from '../../hooks/useWaits';
 import { PassportSwitch } from '../PassportSwitch';
 import { GateRow } from './GateRow';
+import { MoreGatesButton } from './MoreGatesButton';
 
 interface Props {
   /** All the gates of one border, in order. */
@@ -31,6 +32,7 @@ export function GateList({
   const { estimates, patterns } = useWaits();
   const favourites = useSettings(({ favouriteGates }) => favouriteGates);
   const best = leastBusy(gates, estimates, useTraveller(), now);
+  const detourOf = useDetours(gates, now);
 
   const listed = gates.filter(gate => gate !== except);
   const main = unfoldedGates(
@@ -56,21 +58,17 @@ export function GateList({
           patterns={patterns}
           now={now}
           mark={gate.id === best?.gateId ? mark : null}
+          {...detourOf(gate)}
         />
       ))}
       {shown.some(({ passportLimited }) => passportLimited) && (
         <PassportSwitch />
       )}
       {folded > 0 && (
-        <Button
-          kind="quiet"
-          icon={unfolded ? 'chevron-up' : 'chevron-down'}
-          label={
-            unfolded
-              ? t('borders.fewerGates')
-              : t('borders.moreGates', { count: folded })
-          }
-          onPress={() => setUnfolded(!unfolded)}
+        <MoreGatesButton
+          count={folded}
+          unfolded={unfolded}
+          onChange={setUnfolded}
         />
       )}
       {children}

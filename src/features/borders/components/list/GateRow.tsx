@@ -17,12 +17,14 @@ import { Text } from '../../../../shared/components/Text';
 import { space } from '../../../../shared/constants/theme';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { useSettings } from '../../../../store/settings';
+import type { DetourWords } from '../../hooks/useDetours';
 import { useTraveller } from '../../hooks/useTraveller';
 import { obstacleText, roughDuration } from '../../utils/waitWords';
 import { SourceAndAge, WaitFigure } from '../WaitFigure';
+import { DetourLine } from './DetourLine';
 
 // Plain values or unchanged objects, so that a new estimate redraws only its own row.
-interface Props {
+interface Props extends DetourWords {
   gate: Gate;
   estimates: GateEstimates | undefined;
   patterns: Patterns;
@@ -31,7 +33,14 @@ interface Props {
   mark: string | null;
 }
 
-function GateRowContent({ gate, estimates, patterns, now, mark }: Props) {
+function GateRowContent({
+  gate,
+  estimates,
+  patterns,
+  now,
+  mark,
+  ...detour
+}: Props) {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
@@ -110,6 +119,7 @@ function GateRowContent({ gate, estimates, patterns, now, mark }: Props) {
             <Badge tone="good" icon="check-circle" label={mark} />
           </Row>
         )}
+        {!obstacle && <DetourLine {...detour} />}
       </Column>
     </TouchableRipple>
   );
