@@ -2,7 +2,7 @@ import Speech from '@mhpdev/react-native-speech';
 import type { Language } from '@kervan/domain/language';
 import type { VoiceService } from '../shared/types/services';
 
-const voiceLocales: Record<Language, string> = {
+export const voiceLocales: Record<Language, string> = {
   tr: 'tr-TR',
   en: 'en-GB',
   de: 'de-DE',

@@ -1,0 +1,66 @@
+// The preview's buttons that drive along whichever route is being navigated.
+import { range } from 'd3-array';
+import type { Fix } from '@kervan/domain/geo';
+import { MINUTE, SECOND } from '@kervan/domain/time/units';
+import { activeDrive, startDrive } from '../../src/store/drive';
+import type { FakeLocation } from '../standIns/FakeLocation';
+import { fixesAlong, type Simulation } from './alongRoute';
+import { shifted } from './shifted';
+import { streetRoute } from './streetRoute';
+
+/** A simulated drive runs ahead of the clock, and the next one must go on from there. */
+function nextFixAt(): number {
+  const last = activeDrive()?.session.progress.movement?.last;
+  return Math.max(Date.now(), (last?.at ?? 0) + 10 * SECOND);
+}
+
+/** The next kilometres of the drive under way. */
+export function fixesOnward(
+  km: number,
+  simulation: Partial<Simulation> = {},
+): Fix[] {
+  const drive = activeDrive();
+  if (!drive) {
+    return [];
+  }
+  const { route } = drive.course;
+  const fromKm = drive.session.progress.atKm;
+  const toKm = Math.min(fromKm + km, route.distanceKm);
+  return fixesAlong(route, {
+    startAt: nextFixAt(),
+    fromKm,
+    toKm,
+    ...simulation,
+  });
+}
+
+/** Turns left at 60 km/h, and goes far enough to have left the route. */
+export function fixesAstray(): Fix[] {
+  const drive = activeDrive();
+  const movement = drive?.session.progress.movement;
+  if (!movement) {
+    return [];
+  }
+  const stepKm = drive.course.route.precision === 'street' ? 0.01 : 2;
+  return range(1, 26).map(step => ({
+    ...shifted(movement.last, step * stepKm, (movement.heading ?? 0) - 90),
+    at: nextFixAt() + step * stepKm * MINUTE,
+    accuracyM: 5,
+    speedKmh: 60,
+  }));
+}
+
+export function simulatorActions(location: FakeLocation) {
+  return {
+    'Drive 1 km of the route': () => location.replay(fixesOnward(1)),
+    'Drive 50 km of the route': () => location.replay(fixesOnward(50), 200),
+    'Drive all the route, at speed': () =>
+      location.replay(fixesOnward(Infinity, { every: MINUTE })),
+    'Leave the route': () => location.replay(fixesAstray()),
+    'Start a street-level sample route': () => {
+      const route = streetRoute();
+      location.standAt(route.origin);
+      startDrive(route);
+    },
+  };
+}
