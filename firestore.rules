@@ -146,6 +146,23 @@ service cloud.firestore {
         allow delete: if mayWrite(userId);
       }
 
+      match /navSessions/current {
+        function isNavSession(session) {
+          return hasExactly(session,
+              ['routeId', 'stepIndex', 'lastLat', 'lastLng', 'state', 'updatedAt', 'expiresAt'])
+            && isText(session.routeId, 40)
+            && session.stepIndex is int
+            && (session.lastLat == null || isBetween(session.lastLat, -90, 90))
+            && (session.lastLng == null || isBetween(session.lastLng, -180, 180))
+            && session.state in ['active', 'paused', 'ended']
+            && session.updatedAt is int
+            && session.expiresAt is timestamp;
+        }
+
+        allow get: if isOwner(userId);
+        allow create, update: if mayWrite(userId) && isNavSession(request.resource.data);
+      }
+
       match /blocks/{blockedId} {
         function isBlock(block) {
           return hasExactly(block, ['blockedId', 'name'])

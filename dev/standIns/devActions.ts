@@ -1,5 +1,6 @@
 import { bundledGate } from '../../backend/gates/catalogue';
 import { driveThroughQueue } from '../drives/drive';
+import { simulatorActions } from '../drives/simulator';
 import type { StandIns } from './standIns';
 
 export const SOFIA = { lat: 42.6977, lng: 23.3219 };
@@ -32,6 +33,7 @@ export function devActions({
       location.standAt(queueAtKapikule(95)[0] ?? null),
     'Drive through that queue, at speed': () =>
       location.replay(queueAtKapikule(95)),
+    ...simulatorActions(location),
     'Airplane mode on': () => connection.setOnline(false),
     'Airplane mode off': () => connection.setOnline(true),
     'Deny location': () => {

@@ -7,6 +7,7 @@ import { usePurchaseSync } from '../features/premium/hooks/usePurchaseSync';
 import { savedPlans } from '../features/trips/api/plans';
 import { useKeptJourneys } from '../features/trips/hooks/useKeptJourneys';
 import { useTripReminders } from '../features/trips/hooks/useTripReminders';
+import { Guide } from '../features/navigation/components/Guide';
 import { useOutboxSender } from '../shared/services/outbox/useOutboxSender';
 import { useChangeSender } from '../shared/services/ownDocuments/useChangeSender';
 
@@ -21,5 +22,5 @@ export function BackgroundWork() {
   useQueueTiming();
   useKeptJourneys();
   useTripReminders();
-  return null;
+  return <Guide />;
 }

@@ -21,11 +21,16 @@ import { ModerationQueueScreen } from '../features/moderation/screens/Moderation
 import { PromoteReportScreen } from '../features/moderation/screens/PromoteReportScreen';
 import { PlanScreen } from '../features/trips/screens/PlanScreen';
 import { SavedRoutesScreen } from '../features/routes/screens/SavedRoutesScreen';
+import { NavigationScreen } from '../features/navigation/screens/NavigationScreen';
 import { useAppTheme, type AppTheme } from '../shared/constants/theme';
 import type { StackRoutes } from '../shared/types/navigation';
+import { activeDrive } from '../store/drive';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** A drive that was under way opens again at launch, without a question. */
+const RESUMING = { routes: [{ name: 'Tabs' }, { name: 'Navigation' }] };
 
 function navigationTheme({ dark, colors }: AppTheme): Theme {
   return {
@@ -44,7 +49,10 @@ function navigationTheme({ dark, colors }: AppTheme): Theme {
 
 export function Navigator() {
   return (
-    <NavigationContainer theme={navigationTheme(useAppTheme())}>
+    <NavigationContainer
+      theme={navigationTheme(useAppTheme())}
+      initialState={activeDrive() ? RESUMING : undefined}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
@@ -54,6 +62,7 @@ export function Navigator() {
         <Stack.Screen name="Camera" component={CameraScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
         <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} />
+        <Stack.Screen name="Navigation" component={NavigationScreen} />
         <Stack.Screen name="Channel" component={ChannelScreen} />
         <Stack.Screen name="BlockedDrivers" component={BlockedDriversScreen} />
         <Stack.Screen

@@ -10,6 +10,7 @@ import { BordersScreen } from '../features/borders/screens/BordersScreen';
 import { CommunityScreen } from '../features/community/screens/CommunityScreen';
 import { TripScreen } from '../features/trips/screens/TripScreen';
 import { PlannerScreen } from '../features/routes/screens/PlannerScreen';
+import { DriveBar } from '../features/navigation/components/DriveBar';
 import { Icon } from '../shared/components/Icon';
 import { useAppTheme } from '../shared/constants/theme';
 import { useWords } from '../shared/hooks/useWords';
@@ -33,6 +34,7 @@ function tabBar(props: BottomTabBarProps) {
   return (
     <>
       <QueueBar />
+      <DriveBar />
       <BottomTabBar {...props} />
     </>
   );

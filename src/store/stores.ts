@@ -1,4 +1,5 @@
 import { useDrafts } from './drafts';
+import { driveStore } from './drive';
 import { loadOutbox } from './outbox';
 import { loadOwnChanges } from './ownChanges';
 import { usePlanDrafts } from './planDrafts';
@@ -11,6 +12,7 @@ const phoneStores = [
   useSession,
   useSettings,
   useQueueTimer,
+  driveStore,
   usePlanner,
   usePlannerRoads,
   useDrafts,

@@ -4,6 +4,7 @@ import borders from './borders.json';
 import common from './common.json';
 import community from './community.json';
 import costs from './costs.json';
+import navigation from './navigation.json';
 import routes from './routes.json';
 import premium from './premium.json';
 import trips from './trips.json';
@@ -17,6 +18,7 @@ export const de: typeof en = {
   routes,
   community,
   costs,
+  navigation,
   premium,
   trips,
   weather,

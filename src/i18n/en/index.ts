@@ -3,6 +3,7 @@ import borders from './borders.json';
 import common from './common.json';
 import community from './community.json';
 import costs from './costs.json';
+import navigation from './navigation.json';
 import routes from './routes.json';
 import premium from './premium.json';
 import trips from './trips.json';
@@ -16,6 +17,7 @@ export const en = {
   routes,
   community,
   costs,
+  navigation,
   premium,
   trips,
   weather,

@@ -7,6 +7,10 @@ const PATIENCE = 10 * SECOND;
 /** A phone may begin with the last position it had, which can be a country away. */
 const OLDEST_FIX = 2 * MINUTE;
 
+export function isRecent(fix: Fix): boolean {
+  return Date.now() - fix.at <= OLDEST_FIX;
+}
+
 export async function requireLocation(
   location: LocationService,
 ): Promise<void> {
@@ -24,7 +28,7 @@ export async function locate(location: LocationService): Promise<Fix> {
       reject(new Refused('noPosition'));
     }, PATIENCE);
     const stop = location.watch(fix => {
-      if (Date.now() - fix.at <= OLDEST_FIX) {
+      if (isRecent(fix)) {
         clearTimeout(timer);
         stop();
         resolve(fix);
