@@ -2,10 +2,10 @@
 import { pairs } from 'd3-array';
 import { z } from 'zod';
 import type { Point } from '@kervan/domain/geo';
+import type { Segment } from '@kervan/domain/geometry';
 import { decodeLine } from '@kervan/domain/routes/line';
 import type { Precision } from '@kervan/domain/routes/route';
 import type { Lane } from '@kervan/domain/vehicle';
-import type { Segment } from './geometry';
 import defaults from './valhalla.json';
 
 const SHAPE_DECIMALS = 6;

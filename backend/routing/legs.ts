@@ -2,12 +2,12 @@
 import { sum } from 'd3-array';
 import simplify from 'simplify-js';
 import type { Point } from '@kervan/domain/geo';
+import { KM_PER_DEGREE } from '@kervan/domain/geometry';
 import type { Journey, Leg } from '@kervan/domain/routes/journey';
 import { encodeLine } from '@kervan/domain/routes/line';
 import { joinStretches } from '@kervan/domain/routes/outline';
 import type { JourneyRequest } from '@kervan/domain/routes/requests';
 import type { Precision, Stretch } from '@kervan/domain/routes/route';
-import { KM_PER_DEGREE } from './geometry';
 import { tenths, withMarks, type MarkedPiece } from './marks';
 import { matchTolls, tollsAtGate, type TollMatch } from './tolls';
 import type { TownPassed, TownsAlong } from './townsOnTheWay';

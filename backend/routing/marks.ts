@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
+import { pointAlong, type Segment } from '@kervan/domain/geometry';
 import type { Mark } from '@kervan/domain/routes/route';
-import { pointAlong, type Segment } from './geometry';
 import type { Piece } from './track';
 
 /** A piece with the distance and time at which it begins. */

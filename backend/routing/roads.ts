@@ -3,12 +3,12 @@
 import { least, rollup } from 'd3-array';
 import { countrySchema, type Country } from '@kervan/domain/countries';
 import type { Point } from '@kervan/domain/geo';
+import { pointAlong, project, type Segment } from '@kervan/domain/geometry';
 import type { Precision } from '@kervan/domain/routes/route';
 import { bundledGates } from '../gates/catalogue';
 import { barrierAt } from './barriers';
 import { openEngine, type Engine, type Ring } from './engine';
 import { readGenerated, ROADS, tilesIn, type Link } from './generated';
-import { pointAlong, project, type Segment } from './geometry';
 
 /** A place further than this from the default network is outside the covered area. */
 const REACH_KM = 100;

@@ -2,12 +2,12 @@
 // the same matching serves the default network and real roads.
 import { least, pairs } from 'd3-array';
 import { kmBetween, type Point } from '@kervan/domain/geo';
+import { project, type Segment } from '@kervan/domain/geometry';
 import type { Crossing, Mark, TollUse } from '@kervan/domain/routes/route';
 import {
   tollSectionIdSchema,
   type TollSectionId,
 } from '@kervan/domain/routes/tollSections';
-import { project, type Segment } from './geometry';
 import { cutUp, roundedMark, type MarkedPiece } from './marks';
 import { TOLL_PLACES } from './tollPlaces';
 

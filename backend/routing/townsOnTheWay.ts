@@ -1,8 +1,8 @@
 import { greatest, groups } from 'd3-array';
+import { project, type Segment } from '@kervan/domain/geometry';
 import type { Mark } from '@kervan/domain/routes/route';
 import { spatialIndexOf } from '../places/nearby';
 import type { GazetteerTown } from './generated';
-import { project, type Segment } from './geometry';
 import type { MarkedPiece } from './marks';
 
 /** Large enough to have a hotel. */

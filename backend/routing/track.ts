@@ -3,11 +3,11 @@ import { sum } from 'd3-array';
 import type { Country } from '@kervan/domain/countries';
 import { sidesOf } from '@kervan/domain/gates/gate';
 import { kmBetween, type Point } from '@kervan/domain/geo';
+import { pointAlong } from '@kervan/domain/geometry';
 import type { Town } from '@kervan/domain/routes/route';
 import { laneOf, type VehicleClass } from '@kervan/domain/vehicle';
 import { entranceOf, exitOf, headingThrough } from './barriers';
 import type { PathPiece, Waypoint } from './engine';
-import { pointAlong } from './geometry';
 import { regionOf, withoutPassportControl, type GatePass } from './regions';
 import type { Roads } from './roads';
 

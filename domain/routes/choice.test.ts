@@ -42,6 +42,7 @@ test.each([{ stillWaiting: true }, { remote: true }])(
     const choice = await choose('Sofia', {
       kapikule: report(240),
       hamzabeyli: report(70, details),
+      pazarkule: report(240),
     });
 
     expect(gatesOf(choice)).toEqual(['kapikule']);

@@ -3,9 +3,9 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pairs, range } from 'd3-array';
+import { pointAlong } from '@kervan/domain/geometry';
 import type { Town } from '@kervan/domain/routes/route';
 import type { GazetteerTown, Link } from '../../backend/routing/generated';
-import { pointAlong } from '../../backend/routing/geometry';
 import {
   openCountryFinder,
   type CountryFinder,
