@@ -12,6 +12,7 @@ import { ProfileScreen } from '../features/account/screens/ProfileScreen';
 import { SignInScreen } from '../features/account/screens/SignInScreen';
 import { BorderDetailScreen } from '../features/borders/screens/BorderDetailScreen';
 import { CameraScreen } from '../features/borders/screens/CameraScreen';
+import { CostsScreen } from '../features/costs/screens/CostsScreen';
 import { PaywallScreen } from '../features/premium/screens/PaywallScreen';
 import { BlockedDriversScreen } from '../features/community/screens/BlockedDriversScreen';
 import { ChannelScreen } from '../features/community/screens/ChannelScreen';
@@ -60,6 +61,7 @@ export function Navigator() {
         <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="BorderDetail" component={BorderDetailScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen name="Costs" component={CostsScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
         <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} />
         <Stack.Screen name="Navigation" component={NavigationScreen} />

@@ -5,6 +5,7 @@ import { loadOwnChanges } from './ownChanges';
 import { usePlanDrafts } from './planDrafts';
 import { usePlanner, usePlannerRoads } from './planner';
 import { useQueueTimer } from './queueTimer';
+import { useQuote } from './quote';
 import { useSession } from './session';
 import { useSettings } from './settings';
 
@@ -15,6 +16,7 @@ const phoneStores = [
   driveStore,
   usePlanner,
   usePlannerRoads,
+  useQuote,
   useDrafts,
   usePlanDrafts,
 ];

@@ -2,8 +2,11 @@ import type { Tour } from '../Visit';
 import { account } from './account';
 import { borders, queue } from './borders';
 import { chat, moderation, tips } from './community';
+import { costs } from './costs';
+import { premium } from './premium';
 import { trips } from './trips';
 import { planner, savedRoutes } from './routes';
+import { weather } from './weather';
 
 export const TOURS: Record<string, Tour> = {
   account,
@@ -11,6 +14,9 @@ export const TOURS: Record<string, Tour> = {
   queue,
   planner,
   savedRoutes,
+  costs,
+  premium,
+  weather,
   chat,
   tips,
   moderation,

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ChannelId } from '@kervan/domain/community/channel';
 import type { TipPayload } from '@kervan/domain/community/tip';
 import type { Target } from '@kervan/domain/moderation/target';
+import type { Country } from '@kervan/domain/countries';
 import type { Route } from '@kervan/domain/routes/route';
 
 export type TabRoutes = {
@@ -25,6 +26,9 @@ export type StackRoutes = {
 
   BorderDetail: { gateId: string };
   Camera: { gateId: string; cameraId: string };
+
+  /** With a country, it opens at that country's prices. */
+  Costs: { country?: Country } | undefined;
 
   SavedRoutes: undefined;
 
