@@ -1,0 +1,30 @@
+/** Words that change nothing. Any word that is not listed might, so it makes the assistant careful. */
+export const FILLER = `
+  mi, mı, mu, mü, midir, mudur, misin*, musun*, miyim, miyiz, var, varmı, vardır, yok, yokmu, yoksa, veya, ve, ile,
+  ne, nedir, neler, nasıl*, nere-, nerde, nerden, için, bir, bi, bu, şu, o, an, anda, anki, şuan*, şimdi, bugün*,
+  güncel, anlık, son, yeni, biri-, kimse, bilgisi, uzun-, kısa, iyi,
+  hızlı, çok-, az, daha, en, fazla, acaba, acil, lütfen, peki, hala, hiç, abi, abla, kardeş-, usta, hocam,
+  arkadaşlar, selam*, aleyküm, merhaba*, günaydın, iyi akşamlar, iyi geceler, iyi günler, teşekkür*, sağol*,
+  ben, bana, biz, bize, sen, sence, lazım*, gerek*, zorunlu*, şart, ihtiyac-, isti*, arıyor*, bul, bulur*,
+  bulabil*, göster*, söyle*, bilgi-, bilen, hesapla*, çiz*, oluştur*, planla*, yap, yapar, yapalım, al, alır*,
+  alabil*, alınır, almak, almam*, almalı*, alayım, alalım, alacağ*, ver, vere*, vermek, geç, geçe*, geçiş-,
+  geçil*, geçme*, geçsek, gire*, gide*, gidi*, gitsek, geliyor*, çıkalım, çıksak, çıksam, olur*, olacak*, oldu,
+  olmuş, olan, eder*, yer-, alan-, nokta-, litre-, toplam, yaklaşık, ortalama, tahmin*, kadar, nöbetçi, günlük,
+  haftalık, aylık, yıllık, zaman, önce, sonra, araç-, varsa, orada, oraya, gelen, başka, edilen, belirle*,
+
+  ist, sind, es, gibt, gibts, das, der, die, dem, des, ein, eine*, und, oder, mit, für, auf, zu, wie, was, wo,
+  wann, ich, wir, man, mir, mich, uns, du, mein*, unser*, bitte, danke, hallo, servus, moin, guten morgen,
+  guten abend, guten tag, gute nacht, toll danke, danke toll, ist toll, bist toll, super, mal, denn, noch, schon,
+  auch, so, sehr, eigentlich, ungefähr, etwa, ca, insgesamt, jetzt, gerade, grade, aktuell*, momentan, zurzeit,
+  derzeit, heute, grad, weiß, jemand, sich, ne, nen, rechnen, leute, eher, gleich, circa, sinds, info*,
+  los, viel, lang, lange, gut, gute*, kann*, können, soll*, muss, müssen, möchte*, will, wird, hat, habe, haben,
+  bin, brauch*, benötig*, nötig, pflicht, such*, find*, zeig*, sag*, berechne*, plan, nehmen, nehme, machen,
+  kaufen, bekomme*, komme*, geht*, dringend, liter, tage, hoch, dort, lieber, allen, ort, orte, namen,
+
+  is, are, it, there, the, of, for, on, by, with, and, or, vs, what, whats, how, hows, where, when, i, im, we,
+  me, us, my, our, you, do, does, can, could, would, be, have, has, any, some, this, that, please, pls, thanks,
+  thank, hi, hello, hey, good morning, good evening, good afternoon, good night, ok, okay, good, nice, bad, now,
+  right, current*, moment, today, latest, atm, instead, anyone, know*, guys, just, long, big, much, like, look, looks, about,
+  roughly, total, need*, required, want, show, tell, give, get, go, going, coming, heading, take, takes, use,
+  cross, buy, calculate, check, stop, stops, area*, place*, somewhere, litre, per, day, days, things,
+  most, more, one, come, goes, name, lot, as, never`;
