@@ -1,0 +1,31 @@
+import { min } from 'd3-array';
+import type { AnswerOf } from '@kervan/domain/assistant/answer';
+import { Card } from '../../../../shared/components/Card';
+import { Text } from '../../../../shared/components/Text';
+import { useNow } from '../../../../shared/hooks/useNow';
+import { useWords } from '../../../../shared/hooks/useWords';
+import { WeatherChip } from '../../../weather/components/WeatherChip';
+
+export function WeatherAnswer({ answer }: { answer: AnswerOf<'weather'> }) {
+  const { t, format } = useWords();
+  const now = useNow();
+  const issuedAt = min(answer.places, ({ weather }) =>
+    weather.basis === 'forecast' ? weather.issuedAt : undefined,
+  );
+  return (
+    <Card>
+      {answer.places.map(({ weather, ...town }, index) => (
+        <WeatherChip
+          key={index}
+          point={{ ...weather, ...town }}
+          weather={weather}
+        />
+      ))}
+      <Text variant="bodySmall" tone="neutral">
+        {issuedAt === undefined
+          ? t('assistant.noForecast')
+          : t('weather.credit', { age: format.age(issuedAt, now) })}
+      </Text>
+    </Card>
+  );
+}
