@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { FUNCTIONS_REGION } from '@kervan/domain/call';
 import { accountFunctions } from './accounts/functions';
+import { assistantFunctions } from './assistant/functions';
 import { cameraFunctions } from './cameras/functions';
 import { premiumFunctions } from './premium/functions';
 import type { CheckReceipt } from './premium/receipts';
@@ -32,6 +33,7 @@ export function createFunctions(surroundings: Surroundings) {
     ...accountFunctions(),
     ...premiumFunctions(surroundings.checkReceipt),
     ...weatherFunctions(),
+    ...assistantFunctions(surroundings.generatedDir),
     ...routingFunctions(surroundings.generatedDir),
     ...submissionFunctions({ ...waitPublishers, ...communityPublishers }),
     ...communityFunctions(),

@@ -31,6 +31,8 @@ export const refusalReasonSchema = z.enum([
   'receiptTaken',
   'purchaseUnconfirmed',
 
+  'questionLimit',
+
   'cooldown',
   'implausible',
   'alreadyTimed',

@@ -19,6 +19,11 @@ const lostRaceSchema = z.object({
   ]),
 });
 
+/** Whether a write failed because another came first. */
+export function lostRace(error: unknown): boolean {
+  return lostRaceSchema.safeParse(error).success;
+}
+
 /** A value for `key` in a document's map named `field`. */
 interface Entry {
   field: string;
@@ -59,7 +64,7 @@ export async function storeNewest(
   try {
     await writeUnlessOutdated(seen, entry);
   } catch (error) {
-    if (triesLeft === 1 || !lostRaceSchema.safeParse(error).success) {
+    if (triesLeft === 1 || !lostRace(error)) {
       throw error;
     }
     await storeNewest(await seen.ref.get(), entry, triesLeft - 1);

@@ -24,6 +24,7 @@ export function queueAtKapikule(minutes: number) {
 export function devActions({
   billing,
   connection,
+  dictation,
   location,
   push,
 }: StandIns): Record<string, () => void> {
@@ -41,6 +42,13 @@ export function devActions({
     },
     'Allow location': () => {
       location.allowed = true;
+    },
+    'Say "fuel stop near Sofia"': () => dictation.say('fuel stop near Sofia'),
+    'Deny the microphone': () => {
+      dictation.allowed = false;
+    },
+    'Allow the microphone': () => {
+      dictation.allowed = true;
     },
     'App store: sell': () => billing.setMood('willing'),
     'App store: be slow': () => billing.setMood('slow'),

@@ -1,5 +1,6 @@
 import { FakeBilling } from './FakeBilling';
 import { FakeConnection } from './FakeConnection';
+import { FakeDictation } from './FakeDictation';
 import { FakeDisplay } from './FakeDisplay';
 import { FakeImagePicker } from './FakeImagePicker';
 import { FakeLocation } from './FakeLocation';
@@ -17,6 +18,7 @@ export function createStandIns() {
     location: new FakeLocation(),
     display: new FakeDisplay(),
     voice: new FakeVoice(),
+    dictation: new FakeDictation(),
     push: new FakePush(),
     reminders: new FakeReminders(),
     billing: new FakeBilling(),

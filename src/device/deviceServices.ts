@@ -4,6 +4,7 @@ import type { Backend } from '../shared/services/backend';
 import type { Services } from '../shared/types/services';
 import { CameraStream } from './CameraStream';
 import { connection } from './connection';
+import { dictation } from './dictation';
 import { display } from './display';
 import { imagePicker } from './imagePicker';
 import { localPush } from './localPush';
@@ -23,6 +24,7 @@ export function deviceServices(backend: Backend): Services {
     location,
     display,
     voice,
+    dictation,
     push: localPush,
     reminders,
     billing: noBilling,

@@ -10,6 +10,7 @@ import { PasswordScreen } from '../features/account/screens/PasswordScreen';
 import { PrivacyScreen } from '../features/account/screens/PrivacyScreen';
 import { ProfileScreen } from '../features/account/screens/ProfileScreen';
 import { SignInScreen } from '../features/account/screens/SignInScreen';
+import { AssistantScreen } from '../features/assistant/screens/AssistantScreen';
 import { BorderDetailScreen } from '../features/borders/screens/BorderDetailScreen';
 import { CameraScreen } from '../features/borders/screens/CameraScreen';
 import { CostsScreen } from '../features/costs/screens/CostsScreen';
@@ -56,6 +57,7 @@ export function Navigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Assistant" component={AssistantScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />

@@ -1,3 +1,4 @@
+import { useQuestionDraft, useThread } from './assistant';
 import { useDrafts } from './drafts';
 import { driveStore } from './drive';
 import { loadOutbox } from './outbox';
@@ -12,6 +13,8 @@ import { useSettings } from './settings';
 const phoneStores = [
   useSession,
   useSettings,
+  useThread,
+  useQuestionDraft,
   useQueueTimer,
   driveStore,
   usePlanner,

@@ -1,5 +1,6 @@
 import type { Tour } from '../Visit';
 import { account } from './account';
+import { assistant, assistantLimits } from './assistant';
 import { borders, queue } from './borders';
 import { chat, moderation, tips } from './community';
 import { costs } from './costs';
@@ -10,6 +11,8 @@ import { weather } from './weather';
 
 export const TOURS: Record<string, Tour> = {
   account,
+  assistant,
+  assistantLimits,
   borders,
   queue,
   planner,

@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import account from './account.json';
+import assistant from './assistant.json';
 import borders from './borders.json';
 import common from './common.json';
 import community from './community.json';
@@ -14,6 +15,7 @@ import moderation from './moderation.json';
 export const de: typeof en = {
   ...common,
   account,
+  assistant,
   borders,
   routes,
   community,

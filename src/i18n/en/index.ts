@@ -1,4 +1,5 @@
 import account from './account.json';
+import assistant from './assistant.json';
 import borders from './borders.json';
 import common from './common.json';
 import community from './community.json';
@@ -13,6 +14,7 @@ import moderation from './moderation.json';
 export const en = {
   ...common,
   account,
+  assistant,
   borders,
   routes,
   community,

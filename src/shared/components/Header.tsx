@@ -60,6 +60,13 @@ export function Header({
       {actions}
       {kind === 'tab' && (
         <IconButton
+          icon="chat-question-outline"
+          label={t('assistant.title')}
+          onPress={() => navigation.navigate('Assistant')}
+        />
+      )}
+      {kind === 'tab' && (
+        <IconButton
           icon="account-circle-outline"
           label={t('account.profile')}
           onPress={() => navigation.navigate('Profile')}

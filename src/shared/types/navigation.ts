@@ -16,6 +16,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
+  Assistant: undefined;
+
   SignIn: undefined;
   Profile: undefined;
   DisplayName: undefined;

@@ -4,6 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import type { Fix } from '@kervan/domain/geo';
 import type { Language } from '@kervan/domain/language';
 import type { Backend } from '../services/backend';
+import type { DictationService } from './dictation';
 import type { RouteMapProps } from './map';
 import type { BillingService } from './billing';
 import type { ReminderService } from './reminders';
@@ -72,6 +73,7 @@ export interface Services {
   location: LocationService;
   display: DisplayService;
   voice: VoiceService;
+  dictation: DictationService;
   push: PushService;
   reminders: ReminderService;
   billing: BillingService;
