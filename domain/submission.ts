@@ -19,10 +19,14 @@ export const submissionSchema = z.object({
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
-export const submissionRecordSchema = z.discriminatedUnion('status', [
-  submissionSchema.extend({ status: z.literal('pending') }),
+export const verdictSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('accepted'), publishedId: z.string() }),
   z.object({ status: z.literal('refused'), refusal: refusalSchema }),
 ]);
+export type Verdict = z.infer<typeof verdictSchema>;
+
+export const submissionRecordSchema = z.discriminatedUnion('status', [
+  submissionSchema.extend({ status: z.literal('pending') }),
+  verdictSchema,
+]);
 export type SubmissionRecord = z.infer<typeof submissionRecordSchema>;
-export type Verdict = Exclude<SubmissionRecord, { status: 'pending' }>;

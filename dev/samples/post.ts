@@ -4,7 +4,7 @@ import axios from 'axios';
 import type { Firestore } from 'firebase-admin/firestore';
 import { functionUrl } from '@kervan/domain/call';
 import {
-  submissionRecordSchema,
+  verdictSchema,
   type Submission,
   type Verdict,
 } from '@kervan/domain/submission';
@@ -12,6 +12,7 @@ import type { ReportPayload } from '@kervan/domain/waits/report';
 import type { Series } from '@kervan/domain/waits/series';
 import { bundledGate } from '../../backend/gates/catalogue';
 import { submissionRef } from '../../backend/submissions/review';
+import { untilStored } from '../stack/admin';
 import { functionsUrlOf, type Stack } from '../stack/stacks';
 import { addProfile } from '../testing/server';
 
@@ -35,15 +36,9 @@ export async function submit(
   submission: Submission,
 ): Promise<Verdict> {
   const ref = await file(db, userId, submission);
-  return new Promise((resolve, reject) => {
-    const stop = ref.onSnapshot(snapshot => {
-      const record = submissionRecordSchema.parse(snapshot.data());
-      if (record.status !== 'pending') {
-        stop();
-        resolve(record);
-      }
-    }, reject);
-  });
+  return verdictSchema.parse(
+    await untilStored(ref, ({ status }) => status !== 'pending'),
+  );
 }
 
 type ReportDetails = Pick<ReportPayload, 'gateId' | 'minutes'> &

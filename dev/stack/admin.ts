@@ -1,6 +1,10 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
+import {
+  getFirestore,
+  type DocumentData,
+  type DocumentReference,
+} from 'firebase-admin/firestore';
 import { addressOf, LOOPBACK, type Stack } from './stacks';
 
 /** The settings that point the Admin SDK, and so every script, at a stack. */
@@ -31,4 +35,20 @@ export async function wipe(stack: Stack): Promise<void> {
   if (!response.ok) {
     throw new Error(`The database was not emptied: ${await response.text()}`);
   }
+}
+
+/** Waits until a document passes the test, as it will once a trigger has run. */
+export function untilStored(
+  ref: DocumentReference,
+  passes: (data: DocumentData) => boolean,
+): Promise<DocumentData> {
+  return new Promise((resolve, reject) => {
+    const stop = ref.onSnapshot(snapshot => {
+      const data = snapshot.data();
+      if (data && passes(data)) {
+        stop();
+        resolve(data);
+      }
+    }, reject);
+  });
 }
