@@ -1,6 +1,11 @@
-import { IN_JANUARY, planLeaving, workedOut } from '../../dev/testing/trips';
-import { compareCorridors } from './corridors';
-import { changeWay, type Plan } from './plan';
+import {
+  IN_JANUARY,
+  NIS,
+  planLeaving,
+  workedOut,
+} from '../../dev/testing/trips';
+import { cheaperCorridor, compareCorridors } from './corridors';
+import { changeWay, newStop, type Plan } from './plan';
 
 const plan = planLeaving(
   '2027-07-17T04:00+02:00',
@@ -44,4 +49,22 @@ test('a corridor with a missing price is never called the cheapest', () => {
   });
 
   expect(corridors.map(({ cheapest }) => cheapest)).toEqual([false, false]);
+});
+
+test('a night with no price yet does not hide the cheapest corridor', () => {
+  const [byHungary] = corridorsOf(
+    changeWay(plan, 'out', { stops: [newStop(NIS)] }),
+  );
+
+  expect(byHungary).toMatchObject({ complete: false, cheapest: true });
+});
+
+test('a cheaper corridor is advised only to a plan that does not take it', () => {
+  const byCroatia = changeWay(plan, 'out', { gateIds: ['batrovci'] });
+
+  expect(cheaperCorridor(corridorsOf(byCroatia))).toMatchObject({
+    via: ['HU'],
+    gateIds: [],
+  });
+  expect(cheaperCorridor(corridorsOf(plan))).toBeNull();
 });

@@ -1,5 +1,6 @@
 // One way of a plan by each corridor, priced as it would be after switching.
 import { least } from 'd3-array';
+import { addUp } from '../costs/money';
 import type { Way } from '../costs/trip';
 import type { Country } from '../countries';
 import { borderOf } from '../gates/gate';
@@ -26,9 +27,12 @@ export interface CorridorChoice {
   complete: boolean;
   current: boolean;
   quickest: boolean;
-  /** Never one whose total lacks a price. */
+  /** Never one that lacks a price of its roads. A night costs the same on all. */
   cheapest: boolean;
 }
+
+const WORTH_SAVING_EUR = 10;
+const LONGEST_DETOUR_MIN = 60;
 
 const bordersOf = ({ visits }: ScoredOption) =>
   visits.map(({ gate }) => borderOf(gate));
@@ -71,7 +75,7 @@ export function compareCorridors(
       return [];
     }
     const { route, chosenGateIds } = switched;
-    const { totalEur, complete } = pricePlan(
+    const { totalEur, complete, missing } = pricePlan(
       plan,
       { ...itineraries, [way]: switched },
       conditions,
@@ -84,13 +88,41 @@ export function compareCorridors(
       totalEur,
       complete,
       current,
+      roadsPriced: missing.every(({ kind }) => kind === 'night'),
     };
   });
   const quickest = least(choices, ({ route }) => route.totalMin);
   const cheapest = least(choices, ({ totalEur }) => totalEur);
-  return choices.map(choice => ({
+  return choices.map(({ roadsPriced, ...choice }) => ({
     ...choice,
-    quickest: choice === quickest,
-    cheapest: choice === cheapest && choice.complete,
+    quickest: choice.route === quickest?.route,
+    cheapest: choice.route === cheapest?.route && roadsPriced,
   }));
+}
+
+export interface CheaperCorridor extends Pick<
+  CorridorChoice,
+  'via' | 'gateIds'
+> {
+  savedEur: number;
+  longerMin: number;
+}
+
+/** The cheapest corridor, if it saves enough for the time that it adds. */
+export function cheaperCorridor(
+  choices: CorridorChoice[],
+): CheaperCorridor | null {
+  const current = choices.find(choice => choice.current);
+  const cheapest = choices.find(choice => choice.cheapest);
+  if (!current || !cheapest) {
+    return null;
+  }
+  const savedEur = addUp([current.totalEur, -cheapest.totalEur]);
+  const longerMin = cheapest.route.totalMin - current.route.totalMin;
+  const via = cheapest.via.filter(country => !current.via.includes(country));
+  return savedEur >= WORTH_SAVING_EUR &&
+    longerMin <= LONGEST_DETOUR_MIN &&
+    via.length > 0
+    ? { via, gateIds: cheapest.gateIds, savedEur, longerMin }
+    : null;
 }

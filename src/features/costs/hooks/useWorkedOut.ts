@@ -1,6 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
-import type { TripCost } from '@kervan/domain/costs/tripCost';
+import { useMemo } from 'react';
 import type { Draft } from '@kervan/domain/trips/draft';
 import { itinerariesOf, pricePlan } from '@kervan/domain/trips/itinerary';
 import { journeyRequests } from '@kervan/domain/trips/journeys';
@@ -24,14 +23,6 @@ function useJourneys(travel: Travel | null) {
     error: failed[0]?.error ?? null,
     retry: () => failed.forEach(({ refetch }) => refetch()),
   };
-}
-
-function useLastKnown(cost: TripCost | null): TripCost | null {
-  const [last, setLast] = useState(cost);
-  if (cost && cost !== last) {
-    setLast(cost);
-  }
-  return last;
 }
 
 /** A draft's timelines and cost. Only a change of places or of vehicle class asks the server. */
@@ -76,14 +67,11 @@ export function useWorkedOut({
       pricePlan({ vehicle, budget }, itineraries, prices),
     [vehicle, budget, itineraries, prices],
   );
-  const lastCost = useLastKnown(cost);
 
   return {
     itineraries,
     prices,
     cost,
-    /** The last cost stays while new roads load, so that the screen does not jump. */
-    shownCost: cost ?? (roads.loading ? lastCost : null),
     roads,
     feed: conditions ? tariffsFeed : waitsFeed,
   };

@@ -1,15 +1,7 @@
-import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Way } from '@kervan/domain/costs/trip';
-import type { Conditions } from '@kervan/domain/trips/conditions';
-import {
-  compareCorridors,
-  type CorridorChoice,
-} from '@kervan/domain/trips/corridors';
-import type { Itineraries } from '@kervan/domain/trips/itinerary';
-import type { Plan } from '@kervan/domain/trips/plan';
+import type { CorridorChoice } from '@kervan/domain/trips/corridors';
 import { Badge } from '../../../shared/components/Badge';
-import { RowsCard } from '../../../shared/components/Card';
 import { Fold } from '../../../shared/components/Fold';
 import { Column, Row } from '../../../shared/components/Layout';
 import { Text } from '../../../shared/components/Text';
@@ -65,24 +57,24 @@ function CorridorRow({
 }
 
 interface Props {
-  plan: Plan;
-  itineraries: Itineraries;
   way: Way;
-  prices: Pick<Conditions, 'tariffs' | 'now'>;
+  choices: CorridorChoice[];
   onSwitch(gateIds: string[]): void;
 }
 
-function CorridorRows({ onSwitch, way, ...latest }: Props) {
-  // It prices the trip once for each corridor, so the total is drawn first.
-  const plan = useDeferredValue(latest.plan);
-  const itineraries = useDeferredValue(latest.itineraries);
-  const prices = useDeferredValue(latest.prices);
-  const choices = useMemo(
-    () => compareCorridors(plan, itineraries, way, prices),
-    [plan, itineraries, way, prices],
-  );
+/** The corridors of one way, side by side. */
+export function Corridors({ way, choices, onSwitch }: Props) {
+  const { t } = useWords();
+  if (choices.length < 2) {
+    return null;
+  }
   return (
-    <RowsCard>
+    <Fold
+      rows
+      icon="directions-fork"
+      title={t(`trips.corridors.${way}`)}
+      detail={t('trips.corridors.detail')}
+    >
       {choices.map(choice => (
         <CorridorRow
           key={choice.via.join()}
@@ -90,21 +82,6 @@ function CorridorRows({ onSwitch, way, ...latest }: Props) {
           onPress={() => onSwitch(choice.gateIds)}
         />
       ))}
-    </RowsCard>
-  );
-}
-
-/** The corridors of one way, side by side. They are worked out only once opened. */
-export function Corridors(props: Props) {
-  const { t } = useWords();
-  return (
-    <Fold
-      rows
-      icon="directions-fork"
-      title={t(`trips.corridors.${props.way}`)}
-      detail={t('trips.corridors.detail')}
-    >
-      <CorridorRows {...props} />
     </Fold>
   );
 }

@@ -6,9 +6,10 @@ import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { useWords } from '../../../shared/hooks/useWords';
 import type { WorkedOut } from '../../costs/hooks/useWorkedOut';
+import { useAlternatives } from '../hooks/useAlternatives';
+import { AdviceChips } from './AdviceChips';
 import { Corridors } from './Corridors';
 import { RoadsNotice } from './RoadsNotice';
-import { DepartureAdvice } from './timeline/DepartureAdvice';
 import { Timeline } from './timeline/Timeline';
 import { WayWeather } from './WayWeather';
 
@@ -48,13 +49,10 @@ interface Props {
 }
 
 /** One way of the plan: its advice, its timeline, its other corridors and its weather. */
-export function WaySection({
-  plan,
-  way,
-  workedOut: { itineraries, prices, roads },
-  onChange,
-}: Props) {
+export function WaySection({ plan, way, workedOut, onChange }: Props) {
+  const { itineraries, roads } = workedOut;
   const itinerary = itineraries?.[way] ?? null;
+  const alternatives = useAlternatives(plan, way, workedOut);
   const change = (changes: Partial<WayPlan>) =>
     onChange(changeWay(plan, way, changes));
   return (
@@ -66,14 +64,11 @@ export function WaySection({
           onForget={() => change({ gateIds: itinerary.chosenGateIds })}
         />
       )}
-      {itineraries && (
-        <DepartureAdvice
-          itineraries={itineraries}
-          way={way}
-          clock={clockOf(plan, way)}
-          onTake={departureAt => change({ departureAt })}
-        />
-      )}
+      <AdviceChips
+        {...alternatives}
+        clock={clockOf(plan, way)}
+        onTake={change}
+      />
       <Timeline
         plan={plan}
         way={way}
@@ -81,15 +76,11 @@ export function WaySection({
         loading={roads.loading}
         onChange={change}
       />
-      {itineraries && prices && (
-        <Corridors
-          plan={plan}
-          itineraries={itineraries}
-          way={way}
-          prices={prices}
-          onSwitch={gateIds => change({ gateIds })}
-        />
-      )}
+      <Corridors
+        way={way}
+        choices={alternatives.corridors}
+        onSwitch={gateIds => change({ gateIds })}
+      />
       {itinerary && <WayWeather itinerary={itinerary} />}
     </>
   );

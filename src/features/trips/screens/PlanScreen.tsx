@@ -9,6 +9,7 @@ import { FeedStatus } from '../../../shared/components/FeedStatus';
 import { Screen, screenContent } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
+import { useLastKnown } from '../../../shared/hooks/useLastKnown';
 import { useNow } from '../../../shared/hooks/useNow';
 import { useWords } from '../../../shared/hooks/useWords';
 import type { ScreenProps } from '../../../shared/types/navigation';
@@ -32,7 +33,8 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>) {
   const editor = usePlanEditor(route.params.planId);
   const { draft, saved, edit } = editor;
   const workedOut = useWorkedOut(draft);
-  const { itineraries, cost, shownCost } = workedOut;
+  const { itineraries, cost, roads } = workedOut;
+  const shownCost = useLastKnown(cost, roads.loading);
   const [chosenWay, setWay] = useState<Way>('out');
   const way = draft.back ? chosenWay : 'out';
   const problems = checkDates(draft, {

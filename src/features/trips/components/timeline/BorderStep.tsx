@@ -53,7 +53,7 @@ export function BorderStep({ border, itinerary, onPress }: Props) {
         title={gate.name}
         onPress={onPress}
       >
-        <Text tone={tone}>{waitWords(wait, words)}</Text>
+        <Text>{waitWords(wait, words)}</Text>
         <Text variant="bodySmall" tone="neutral">
           {directionText(words, gate, direction)} ·{' '}
           {chosen ? t('trips.gate.chosen') : t('trips.gate.suggested')}

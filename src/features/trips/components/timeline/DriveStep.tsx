@@ -2,9 +2,11 @@ import type { Drive } from '@kervan/domain/trips/drives';
 import type { Place } from '@kervan/domain/geo';
 import type { LongDay } from '@kervan/domain/trips/longDays';
 import { Button } from '../../../../shared/components/Button';
+import { Icon } from '../../../../shared/components/Icon';
 import { Row } from '../../../../shared/components/Layout';
 import { Text } from '../../../../shared/components/Text';
 import { useWords } from '../../../../shared/hooks/useWords';
+import type { IconName } from '../../../../shared/types/icon';
 import { roughDuration } from '../../../borders/utils/waitWords';
 import { OnTheWay } from './Step';
 
@@ -38,33 +40,44 @@ function LongDayOffer({
   );
 }
 
+function Detail({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row>
+      <Icon name={icon} size={14} />
+      <Text variant="bodySmall" tone="neutral" fill>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
 export function DriveStep({
   drive: { leg, breaks, entries, longDay },
   onSleepIn,
 }: NightOffer & { drive: Drive }) {
-  const words = useWords();
-  const { t, format } = words;
-  const details = [
-    `${format.km(leg.distanceKm)} · ${format.duration(leg.durationMin)}`,
-    entries
-      .map(
-        ({ at, country }) =>
-          `${format.country(country)} ${format.time(at, country)}`,
-      )
-      .join(' · '),
-    breaks.length > 0 &&
-      t('trips.breaks', {
-        count: breaks.length,
-        times: breaks
-          .map(({ at, country }) => format.time(at, country))
-          .join(', '),
-      }),
-  ];
+  const { t, format } = useWords();
+  const entered = entries.map(
+    ({ at, country }) => `${country}\u00a0${format.time(at, country)}`,
+  );
+  const times = breaks.map(({ at, country }) => format.time(at, country));
   return (
     <OnTheWay>
-      <Text variant="bodySmall" tone="neutral">
-        {details.filter(Boolean).join('\n')}
-      </Text>
+      <Detail
+        icon="road-variant"
+        text={`${format.km(leg.distanceKm)} · ${format.duration(leg.durationMin)}`}
+      />
+      {entered.length > 0 && (
+        <Detail icon="flag-outline" text={entered.join(' · ')} />
+      )}
+      {times.length > 0 && (
+        <Detail
+          icon="coffee-outline"
+          text={t('trips.breaks', {
+            count: times.length,
+            times: times.join(', '),
+          })}
+        />
+      )}
       {longDay && <LongDayOffer day={longDay} onSleepIn={onSleepIn} />}
     </OnTheWay>
   );

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   },
   rail: { width: DISC, alignItems: 'center' },
   line: { width: 2 },
-  shortLine: { height: space.sm },
+  shortLine: { height: space.sm + space.xs },
   longLine: { flexGrow: 1, minHeight: space.sm },
   disc: {
     width: DISC,
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  content: { paddingVertical: space.xs },
+  content: { paddingVertical: space.sm },
   toTheEdge: { paddingEnd: space.md },
   button: { flex: 1, minHeight: TOUCH_TARGET },
 });
