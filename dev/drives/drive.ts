@@ -1,13 +1,13 @@
 // Seeded drives through a gate, as a phone's GPS would see them: noisy, with
 // gaps and the odd wild fix. Tests and the dev replay share them.
 import { bearing } from '@turf/bearing';
-import { destination } from '@turf/destination';
 import { range, sum } from 'd3-array';
 import { randomLcg, randomNormal } from 'd3-random';
 import type { Direction, Gate } from '@kervan/domain/gates/gate';
 import { kmBetween, lngLat, type Fix, type Point } from '@kervan/domain/geo';
 import { entryOf } from '@kervan/domain/queue/whereabouts';
 import { HOUR, MINUTE, SECOND } from '@kervan/domain/time/units';
+import { shifted } from './shifted';
 
 const FIX_EVERY = 10 * SECOND;
 const NOISE_KM = 0.015;
@@ -53,12 +53,6 @@ export function stopAndGo(km: number, minutes: number, seed: number): Move[] {
     stand(((minutes - rollingMinutes) * stop) / stops),
     cruise((km * roll) / rolls, (60 * km) / rollingMinutes),
   ]);
-}
-
-function shifted(from: Point, km: number, heading: number): Point {
-  const [lng = 0, lat = 0] = destination(lngLat(from), km, heading).geometry
-    .coordinates;
-  return { lat, lng };
 }
 
 /** The road's point that far past the border line; before it if negative. */

@@ -53,7 +53,8 @@ export function fixesAstray(): Fix[] {
 export function simulatorActions(location: FakeLocation) {
   return {
     'Drive 1 km of the route': () => location.replay(fixesOnward(1)),
-    'Drive 50 km of the route': () => location.replay(fixesOnward(50), 200),
+    'Drive 20 km of the route': () =>
+      location.replay(fixesOnward(20, { every: 10 * SECOND }), 50),
     'Drive all the route, at speed': () =>
       location.replay(fixesOnward(Infinity, { every: MINUTE })),
     'Leave the route': () => location.replay(fixesAstray()),

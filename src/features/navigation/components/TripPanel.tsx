@@ -15,7 +15,7 @@ import { useWords } from '../../../shared/hooks/useWords';
 import { useQueueTimer } from '../../../store/queueTimer';
 import { useSettings } from '../../../store/settings';
 import { QueueBar } from '../../borders/components/queue/QueueBar';
-import { roughDuration, toneOfWait } from '../../borders/utils/waitWords';
+import { toneOfExpected, waitText } from '../../routes/utils/adviceWords';
 import { distanceText } from '../utils/distanceWords';
 import { EndButton } from './EndButton';
 
@@ -25,17 +25,12 @@ interface Props {
   now: number;
 }
 
-function NextGate({
-  gate,
-  direction,
-  inKm,
-  wait: { kind, minutes },
-}: WaitAhead) {
+function NextGate({ gate, direction, inKm, wait }: WaitAhead) {
   const words = useWords();
-  const { t, format } = words;
+  const { t } = words;
   const { navigate } = useNavigation();
   const online = useOnline();
-  const facts = [distanceText(words, inKm), t(`borders.kind.${kind}`)];
+  const facts = [distanceText(words, inKm), t(`borders.kind.${wait.kind}`)];
 
   function openGate(): void {
     useSettings.setState({ direction });
@@ -53,12 +48,11 @@ function NextGate({
         onPress={openGate}
         end={
           <Text
-            variant="headlineSmall"
-            tone={kind === 'live' ? toneOfWait(minutes) : 'neutral'}
+            variant="titleLarge"
+            tone={toneOfExpected(wait)}
+            maxFontSizeMultiplier={1.1}
           >
-            {kind === 'live'
-              ? format.duration(minutes)
-              : roughDuration(words, minutes)}
+            {waitText(words, wait)}
           </Text>
         }
       />

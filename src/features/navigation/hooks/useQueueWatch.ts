@@ -28,12 +28,12 @@ export function useQueueWatch(): void {
   const { lane } = useTraveller();
   const phase = useQueueTimer(({ timer }) => timer?.phase);
   const posted = useQueueTimer(state => state.posted);
-  const watched = useRef<GateOnRoute>(null);
+  const watchedGateId = useRef<string>(undefined);
 
   useEffect(() => {
     const { timer } = useQueueTimer.getState();
     const loading = crossing && !gate;
-    const stoppedByDriver = !timer && watched.current === crossing;
+    const stoppedByDriver = !timer && watchedGateId.current === gate?.id;
     const holdsResult = timer?.phase === 'crossed' && !posted;
     if (loading || stoppedByDriver || holdsResult) {
       return;
@@ -43,7 +43,7 @@ export function useQueueWatch(): void {
         ? { gate, queue: { direction: crossing.direction, lane } }
         : null;
     const next = withWatch(timer, wanted);
-    watched.current = crossing;
+    watchedGateId.current = gate?.id;
     if (next !== timer) {
       setQueueTimer(next);
     }
