@@ -5,6 +5,7 @@ import { borders, queue } from './borders';
 import { chat, moderation, tips } from './community';
 import { costs } from './costs';
 import { premium } from './premium';
+import { navigation, streets } from './navigation';
 import { trips } from './trips';
 import { planner, savedRoutes } from './routes';
 import { weather } from './weather';
@@ -20,6 +21,8 @@ export const TOURS: Record<string, Tour> = {
   costs,
   premium,
   weather,
+  navigation,
+  streets,
   chat,
   tips,
   moderation,
