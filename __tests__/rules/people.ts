@@ -28,7 +28,8 @@ export type Person = keyof typeof profiles | 'guest';
 let environment: RulesTestEnvironment;
 const clients = new Map<Person, Firestore>();
 
-function connect(person: Person): Firestore {
+/** A new client, as on another phone. */
+export function connect(person: Person): Firestore {
   const context =
     person === 'guest'
       ? environment.unauthenticatedContext()

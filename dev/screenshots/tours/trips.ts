@@ -5,7 +5,11 @@ const YEAR = new Date().getFullYear() + 1;
 export const field = (label: string) => new RegExp(`^${label}: `);
 const row = (title: string) => new RegExp(title);
 
-async function pickTown(visit: Visit, control: string | RegExp, town: string) {
+export async function pickTown(
+  visit: Visit,
+  control: string | RegExp,
+  town: string,
+) {
   await visit.tap(control);
   await visit.fill(visit.t('routes.search.field'), town);
   await visit
@@ -47,7 +51,7 @@ async function editTimeline(visit: Visit) {
   await visit.shot('plan-stop');
   await visit.fill(t('trips.stop.price'), '85');
   await visit.tap(t('common.close'));
-  await visit.tap(/Horgoš/);
+  await visit.tap(/Batrovci/);
   await visit.shot('plan-gate', { whole: true });
   await visit.tap(/^Đala/);
   await visit.shot('plan-timeline', { whole: true });

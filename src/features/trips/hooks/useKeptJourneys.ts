@@ -9,7 +9,7 @@ import { logFailure } from '../../../shared/utils/log';
 import { usePlanDrafts } from '../../../store/planDrafts';
 import { useQuote } from '../../../store/quote';
 import { keepOnly } from '../../costs/api/keptJourneys';
-import { tariffsFeed } from '../../routes/api/tariffs';
+import { countryCostsFeed } from '../../routes/api/tariffs';
 import { usePlans } from './usePlans';
 
 /** Has every plan ready for use offline, also one that was made on another phone. */
@@ -19,7 +19,7 @@ export function useKeptJourneys(): void {
   const online = useOnline();
   const { plans, known } = usePlans();
   // Following the tariffs is what stores them.
-  useFeed(plans.length > 0 ? tariffsFeed : null);
+  useFeed(plans.length > 0 ? countryCostsFeed : null);
 
   useEffect(() => {
     if (known) {
