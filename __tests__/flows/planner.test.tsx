@@ -36,7 +36,7 @@ async function planFromSofia(): Promise<void> {
 }
 
 test('a new estimate turns the advice and the line to another gate', async () => {
-  await queuesAre({ hamzabeyli: 30 });
+  await queuesAre({ hamzabeyli: 30, pazarkule: 240 });
   await planFromSofia();
   await screen.findByText(/^Kapıkule saves about/);
 
@@ -99,6 +99,16 @@ test('a stop is put on the route', async () => {
 
   await waitFor(() => expect(markersOnMap('gate')).toEqual(['Dereköy']));
   expect(markersOnMap('stop')).toEqual(['Burgas']);
+});
+
+test('looking again from further on leaves out the borders behind', async () => {
+  phone.location.standAt({ lat: 42.14, lng: 24.75 });
+  await openPlanner();
+  await planRoute('Beograd', 'İstanbul');
+
+  await tap('Plan from my location');
+
+  await waitFor(() => expect(markersOnMap('gate')).toEqual(['Kapıkule']));
 });
 
 test('the search tells namesakes apart, without asking for the location', async () => {

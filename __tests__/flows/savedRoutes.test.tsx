@@ -104,7 +104,9 @@ describe('for a signed-in driver', () => {
     await tap('Map');
     await tap('Saved routes');
 
-    await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Pending')).not.toBeOnTheScreen(),
+    );
     await expectOnServer('Summer');
   });
 

@@ -165,6 +165,17 @@ test('a far gate is also judged by the wait expected on arrival', async () => {
   expect(ids(betterOnArrival!.takes)).toEqual(['hamzabeyli']);
 });
 
+test('an allowance does not make a far gate look better on arrival', async () => {
+  const { lookAgainAt, betterOnArrival } = await advise(['Niš', 'İstanbul'], {
+    gradina: live(10),
+    kapikule: forecast(400),
+    hamzabeyli: wait('allowance', 60),
+  });
+
+  expect(ids(lookAgainAt)).toEqual(['kapikule']);
+  expect(betterOnArrival).toBeNull();
+});
+
 test('earlier waits and rests delay the arrival at a later gate', async () => {
   const clock: AdviceInput['clock'] = startAt => startAt + 5 * HOUR;
 

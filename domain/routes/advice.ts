@@ -135,9 +135,15 @@ function lookAhead(
   const lookAgainAt = best.visits.filter(
     visit => leavingNow && isFarAway(visit, departAt),
   );
+  // An allowance is the same at every gate, so it cannot favour one.
+  const foreseen = others.filter(option =>
+    compare(option, best).takes.every(
+      ({ waitOnArrival }) => waitOnArrival.kind !== 'allowance',
+    ),
+  );
   const betterOnArrival =
     lookAgainAt.length > 0
-      ? clearlyBetter(others.map(scoredOnArrival), scoredOnArrival(best))
+      ? clearlyBetter(foreseen.map(scoredOnArrival), scoredOnArrival(best))
       : null;
   return { lookAgainAt, betterOnArrival };
 }

@@ -14,10 +14,16 @@ export interface Corridor extends ScoredOption {
   countries: Country[];
   /** The countries that not every corridor passes, to name it by. */
   via: Country[];
+  /** Where it goes far and none before it does. Empty for the first. */
+  own: Country[];
 }
 
 function directionsOf({ visits }: ScoredOption): number {
   return new Set(visits.map(({ direction }) => direction)).size;
+}
+
+function stretchesOf(journey: Journey, { option }: ScoredOption) {
+  return joinStretches(legsOf(journey, option).flatMap(leg => leg.stretches));
 }
 
 /** The best option, then those that go far through a country where none before does. */
@@ -32,9 +38,7 @@ export function corridorsOf(
     if (scored.totalMin > slowestMin || corridors.length === MAX_CORRIDORS) {
       break;
     }
-    const stretches = joinStretches(
-      legsOf(journey, scored.option).flatMap(leg => leg.stretches),
-    );
+    const stretches = stretchesOf(journey, scored);
     const fresh = stretches.filter(
       ({ country, km }) => km >= FAR_KM && !crossed.has(country),
     );
@@ -46,7 +50,8 @@ export function corridorsOf(
       (corridors.length === 0 ? countries : countriesOf(fresh)).forEach(
         country => crossed.add(country),
       );
-      corridors.push({ ...scored, countries });
+      const own = corridors.length === 0 ? [] : countriesOf(fresh);
+      corridors.push({ ...scored, countries, own });
     }
   }
   return corridors.map(corridor => ({
@@ -56,6 +61,20 @@ export function corridorsOf(
         !corridors.every(({ countries }) => countries.includes(country)),
     ),
   }));
+}
+
+/** The last of the corridors whose own countries the option goes far through, or else the first. */
+export function corridorOf(
+  journey: Journey,
+  scored: ScoredOption,
+  corridors: Corridor[],
+): Corridor | undefined {
+  const far = countriesOf(
+    stretchesOf(journey, scored).filter(({ km }) => km >= FAR_KM),
+  );
+  return corridors
+    .filter(({ own }) => own.every(country => far.includes(country)))
+    .at(-1);
 }
 
 export interface GateChoice extends ScoredOption {

@@ -106,6 +106,14 @@ test('a picked corridor is the one marked as chosen', async () => {
   expect(corridors.length).toBeGreaterThan(2);
 });
 
+test('a corridor takes no silent detour of its own', async () => {
+  const { corridors } = await choose('Köln', JAM_AT_KAPIKULE);
+
+  const hungary = corridors.find(({ via }) => via.join() === 'HU');
+
+  expect(hungary!.scored.visits.at(-1)!.gate.id).toBe('hamzabeyli');
+});
+
 test('a new required gate takes the place of its neighbour', () => {
   expect(withGate(['horgos', 'kapikule'], 'ipsala', bundledGates)).toEqual([
     'ipsala',

@@ -1,11 +1,13 @@
 // The advice for a driver who may have picked gates of their own: the way that
 // keeps to those, what it costs them, and what each other pick would lead to.
+import { group } from 'd3-array';
 import type { Country } from '../countries';
 import type { Obstacle } from '../gates/access';
-import { borderOf, type Gate } from '../gates/gate';
+import type { Gate } from '../gates/gate';
 import { adviseAmong, isUsable, recommended, type Advice } from './advice';
-import { choicesByBorder, type Corridor } from './alternatives';
+import { choicesByBorder, corridorOf, type Corridor } from './alternatives';
 import { compare, NEAR_TIE_MIN, type Comparison } from './comparison';
+import type { Journey } from './journey';
 import {
   scoreOptions,
   type AdviceInput,
@@ -22,7 +24,7 @@ export interface Offer {
 }
 
 export type GateOffer = Offer & { visit: GateVisit };
-export type CorridorOffer = Offer & Pick<Corridor, 'countries' | 'via'>;
+export type CorridorOffer = Offer & { via: Country[] };
 
 export interface BorderOffers {
   into: Country;
@@ -109,29 +111,46 @@ function borderOffers(situation: Situation): BorderOffers[] {
   );
 }
 
-const bordersOf = ({ visits }: ScoredOption) =>
-  visits.map(({ gate }) => borderOf(gate)).join();
+/** The first corridor is named by where it differs from the second. */
+function nameOf(
+  { own, countries }: Corridor,
+  [, second]: Corridor[],
+): Country[] {
+  return own.length > 0
+    ? own
+    : countries.filter(country => !second?.countries.includes(country));
+}
 
 /** Only the gates that set a corridor apart are required, so the rest keep following the queues. */
-function corridorOffer(
-  corridor: Corridor,
+function corridorOffers(
+  journey: Journey,
+  corridors: Corridor[],
   situation: Situation,
-): CorridorOffer {
-  const { takes } = compare(corridor, situation.best);
-  const chosen = bordersOf(corridor) === bordersOf(situation.chosen);
-  const way = chosen
-    ? { scored: situation.chosen, gateIds: situation.kept }
-    : wayThrough(
-        takes.map(({ gate }) => gate.id),
-        situation,
-      );
-  return {
-    ...way,
-    countries: corridor.countries,
-    via: corridor.via,
-    chosen,
-    recommended: corridor.option === situation.best.option,
-  };
+): CorridorOffer[] {
+  const { usable, best, kept, leavingNow } = situation;
+  const optionsIn = group(usable, scored =>
+    corridorOf(journey, scored, corridors),
+  );
+  return corridors.map(corridor => {
+    const options = optionsIn.get(corridor) ?? [];
+    const chosen = options.includes(situation.chosen);
+    const ownBest = options.includes(best)
+      ? best
+      : recommended(options, leavingNow);
+    const { takes } = compare(ownBest ?? corridor, best);
+    const way = chosen
+      ? { scored: situation.chosen, gateIds: kept }
+      : wayThrough(
+          takes.map(({ gate }) => gate.id),
+          situation,
+        );
+    return {
+      ...way,
+      via: nameOf(corridor, corridors),
+      chosen,
+      recommended: ownBest === best,
+    };
+  });
 }
 
 /** Where two required gates rule each other out, the earlier in the list is kept. */
@@ -162,9 +181,7 @@ export function chooseRoute(input: AdviceInput): RouteChoice {
     ...outcome,
     quicker: againstChosen.savedMin >= NEAR_TIE_MIN ? againstChosen : null,
     borders: borderOffers(situation),
-    corridors: free.corridors.map(corridor =>
-      corridorOffer(corridor, situation),
-    ),
+    corridors: corridorOffers(input.journey, free.corridors, situation),
   };
 }
 

@@ -38,13 +38,18 @@ export function haveSamePlaces(a: Waypoints, b: Waypoints): boolean {
   );
 }
 
-/** The stops with one more, put where it lengthens the trip least as the crow flies. */
-export function withStop(waypoints: Waypoints, stop: Place): Place[] {
-  const position = minIndex(
+/** How many stops come before a point, if it is put where it lengthens the trip least as the crow flies. */
+export function stopsBefore(waypoints: Waypoints, point: Point): number {
+  return minIndex(
     pairs(placesInOrder(waypoints)),
     ([from, to]) =>
-      kmBetween(from, stop) + kmBetween(stop, to) - kmBetween(from, to),
+      kmBetween(from, point) + kmBetween(point, to) - kmBetween(from, to),
   );
+}
+
+/** The stops with one more, in driving order. */
+export function withStop(waypoints: Waypoints, stop: Place): Place[] {
+  const position = stopsBefore(waypoints, stop);
   const { stops } = waypoints;
   return [...stops.slice(0, position), stop, ...stops.slice(position)];
 }

@@ -8,13 +8,17 @@ import MapView, {
 } from 'react-native-maps';
 import type { Point } from '@kervan/domain/geo';
 import { SECOND } from '@kervan/domain/time/units';
-import { DriverPin, MapPin } from '../shared/components/MapPin';
+import {
+  anchorOf,
+  CENTRE,
+  DriverPin,
+  MapPin,
+} from '../shared/components/MapPin';
 import { space, useAppTheme } from '../shared/constants/theme';
 import type { MapMarker, MapSegment, RouteMapProps } from '../shared/types/map';
 import { boundsOf, FOLLOWING_ZOOM, widthOf } from '../shared/utils/mapView';
 import { mapStyle } from './mapStyle';
 
-const CENTRE = { x: 0.5, y: 0.5 };
 const MARGIN = {
   top: space.lg,
   right: space.xl,
@@ -52,7 +56,7 @@ function Pin({ marker }: { marker: MapMarker }) {
     <Marker
       coordinate={latLng(marker)}
       title={marker.label}
-      anchor={CENTRE}
+      anchor={anchorOf(marker)}
       tracksViewChanges={useTrackedAtFirst()}
     >
       <MapPin marker={marker} />

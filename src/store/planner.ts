@@ -12,6 +12,7 @@ import {
 import {
   isSamePlace,
   placeOf,
+  stopsBefore,
   withStop,
   type Waypoints,
 } from '@kervan/domain/routes/stops';
@@ -75,6 +76,16 @@ export function openSavedRoute(saved: SavedRoute): void {
     gateIds: saved.gateId ? [saved.gateId] : [],
   });
   usePlannerRoads.setState({ saved });
+}
+
+/** Moves the start to a place on the way, and drops the stops behind it. */
+export function planOnFrom(here: Place): void {
+  const { origin, destination, stops } = usePlanner.getState();
+  const passed =
+    origin && destination
+      ? stopsBefore({ origin, destination, stops }, here)
+      : 0;
+  changePlanner({ origin: here, stops: stops.slice(passed) });
 }
 
 export type StopOutcome = 'added' | 'alreadyThere' | 'tooMany';

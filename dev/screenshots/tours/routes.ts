@@ -24,6 +24,18 @@ async function plan(visit: Visit, from: string, to: string): Promise<void> {
   await choosePlace(visit, visit.t('routes.to'), to);
 }
 
+/** Drags across the screen at the height of that text. */
+async function swipeLeft({ page }: Visit, text: string): Promise<void> {
+  const box = await page.getByText(text).boundingBox();
+  if (!box) {
+    throw new Error(`"${text}" is not on the screen.`);
+  }
+  await page.mouse.move(300, box.y);
+  await page.mouse.down();
+  await page.mouse.move(20, box.y, { steps: 10 });
+  await page.mouse.up();
+}
+
 export const planner: Tour = async visit => {
   const { t } = visit;
   await visit.see(/Sofia–İstanbul/);
@@ -86,7 +98,7 @@ export const savedRoutes: Tour = async visit => {
   await visit.tap(t('routes.saved.actions', { name }));
   await visit.shot('saved-routes');
   await visit.tap(t('routes.saved.actions', { name }));
-  await swipeLeft(visit, new RegExp(`^${name}`));
+  await swipeLeft(visit, t('common.pending'));
   await visit.shot('saved-swiped');
   await visit.page.getByText(t('common.delete'), { exact: true }).click();
   await visit.shot('saved-delete');
@@ -94,16 +106,3 @@ export const savedRoutes: Tour = async visit => {
   await visit.tap(new RegExp(`^${name}`));
   await visit.shot('saved-route');
 };
-
-async function swipeLeft(visit: Visit, control: RegExp): Promise<void> {
-  const { mouse } = visit.page;
-  const box = await visit.control(control).boundingBox();
-  if (!box) {
-    throw new Error(`${control} is not on the screen.`);
-  }
-  const y = box.y + box.height / 2;
-  await mouse.move(box.x + box.width - 1, y);
-  await mouse.down();
-  await mouse.move(0, y, { steps: 10 });
-  await mouse.up();
-}

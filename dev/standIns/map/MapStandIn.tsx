@@ -3,19 +3,23 @@ import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { lngLat, type Point } from '@kervan/domain/geo';
-import { DriverPin, MapPin } from '../../../src/shared/components/MapPin';
+import {
+  anchorOf,
+  CENTRE,
+  DriverPin,
+  MapPin,
+} from '../../../src/shared/components/MapPin';
 import { useAppTheme } from '../../../src/shared/constants/theme';
 import type { RouteMapProps } from '../../../src/shared/types/map';
 import { widthOf } from '../../../src/shared/utils/mapView';
 import { countries } from './countries';
 import { projectionFor, type Size } from './projection';
 
-const PIN_ROOM = 96;
-
 interface PlacedProps {
   at: Point;
   projection: GeoProjection;
   size: Size;
+  anchor?: typeof CENTRE;
   turn?: number;
 }
 
@@ -23,6 +27,7 @@ function Placed({
   at,
   projection,
   size,
+  anchor = CENTRE,
   turn = 0,
   children,
 }: PropsWithChildren<PlacedProps>) {
@@ -33,7 +38,15 @@ function Placed({
     <View
       style={[
         styles.placed,
-        { left, top, transform: [{ rotate: `${turn}deg` }] },
+        {
+          left,
+          top,
+          transform: [
+            { translateX: `${-100 * anchor.x}%` },
+            { translateY: `${-100 * anchor.y}%` },
+            { rotate: `${turn}deg` },
+          ],
+        },
       ]}
     >
       {children}
@@ -73,7 +86,13 @@ function Drawing({ size, ...props }: RouteMapProps & { size: Size }) {
         ))}
       </Svg>
       {markers.map((marker, index) => (
-        <Placed key={index} at={marker} projection={projection} size={size}>
+        <Placed
+          key={index}
+          at={marker}
+          anchor={anchorOf(marker)}
+          projection={projection}
+          size={size}
+        >
           <MapPin marker={marker} />
         </Placed>
       ))}
@@ -112,12 +131,5 @@ export function MapStandIn(props: RouteMapProps) {
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
-  placed: {
-    position: 'absolute',
-    width: PIN_ROOM,
-    height: PIN_ROOM,
-    margin: -PIN_ROOM / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  placed: { position: 'absolute' },
 });

@@ -6,6 +6,8 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
+export const CENTRE = { x: 0.5, y: 0.5 };
+
 const ICONS: Record<MapMarker['kind'], IconName> = {
   origin: 'circle-medium',
   stop: 'map-marker',
@@ -13,7 +15,11 @@ const ICONS: Record<MapMarker['kind'], IconName> = {
   destination: 'flag-checkered',
 };
 
-/** Its centre stands on the marker's point. */
+/** The spot of the pin that stands on the marker's point. A caption points at it with a corner, clear of the line. */
+export function anchorOf({ caption }: MapMarker): { x: number; y: number } {
+  return caption === null ? CENTRE : { x: 0, y: 1 };
+}
+
 export function MapPin({ marker }: { marker: MapMarker }) {
   const { colors, tones } = useAppTheme();
   const { kind, tone, caption } = marker;
@@ -21,6 +27,7 @@ export function MapPin({ marker }: { marker: MapMarker }) {
     <Row
       style={[
         styles.pin,
+        caption !== null && styles.pointed,
         { backgroundColor: colors.surface, borderColor: tones[tone].ink },
       ]}
     >
@@ -57,7 +64,8 @@ export function DriverPin() {
 }
 
 const styles = StyleSheet.create({
-  pin: { borderRadius: corner.xl, borderWidth: 1.5, padding: 2 },
+  pin: { borderRadius: corner.md, borderWidth: 1.5, padding: 2 },
+  pointed: { borderBottomLeftRadius: 0 },
   caption: { paddingHorizontal: 2 },
-  driver: { padding: space.xs },
+  driver: { borderRadius: corner.xl, padding: space.xs },
 });

@@ -9,12 +9,13 @@ import { useWords } from '../../../../shared/hooks/useWords';
 import { PassportSwitch } from '../../../borders/components/PassportSwitch';
 import type { GateConditions } from '../../hooks/useGateConditions';
 import { RouteDetails } from '../details/RouteDetails';
-import { Caveats, OwnGateNotices } from './AdviceNotices';
 import { Answer } from './Answer';
 import { BorderOptions } from './BorderOptions';
+import { Caveats } from './Caveats';
 import { CorridorOptions } from './CorridorOptions';
 import { GateWaits } from './GateWaits';
 import { LeftOutGates } from './LeftOutGates';
+import { OwnGateNotices } from './OwnGateNotices';
 import { RouteTotals } from './RouteTotals';
 
 interface Props {

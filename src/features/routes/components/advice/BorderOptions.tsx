@@ -12,7 +12,7 @@ import { basisText, toneOfExpected, waitText } from '../../utils/adviceWords';
 import { OfferRow, WaitLines } from './OfferRow';
 import { minutesOf, TimeBar, type BarPart } from './TimeBar';
 
-const UNFOLDED_GATES = 2;
+const UNFOLDED_GATES = 3;
 
 const waitingElsewhere = ({ scored, visit }: GateOffer) =>
   scored.waitingMin - visit.wait.minutes;

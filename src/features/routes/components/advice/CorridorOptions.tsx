@@ -79,7 +79,7 @@ export function CorridorOptions({
       <RowsCard>
         {offers.map(offer => (
           <CorridorOption
-            key={offer.countries.join()}
+            key={offer.via.join()}
             journey={journey}
             offer={offer}
             fullMinutes={fullMinutes}

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { legsOf } from '@kervan/domain/routes/journey';
 import { decodeLine } from '@kervan/domain/routes/line';
 import { IconButton } from '../../../../shared/components/IconButton';
-import { corner, space } from '../../../../shared/constants/theme';
+import { corner, space, useAppTheme } from '../../../../shared/constants/theme';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { useServices } from '../../../../shared/services/ServicesContext';
 import type { MapSegment } from '../../../../shared/types/map';
@@ -15,8 +15,8 @@ import {
   type RouteDrawing,
 } from '../../utils/drawRoute';
 
-/** The least of the window's height that is left to the map, clear of the panels. */
-const CLEAR_SHARE = 0.24;
+/** The least that is left to the map, clear of the panels. On a small phone the answer comes first. */
+const clearHeight = (windowHeight: number) => (windowHeight < 700 ? 130 : 200);
 
 function drawPlaces({ origin, stops, destination }: PlannerForm): RouteDrawing {
   const markers = [
@@ -78,6 +78,7 @@ export function PlannerMap({
   children,
 }: PropsWithChildren<Props>) {
   const { t } = useWords();
+  const { colors } = useAppTheme();
   const { RouteMap } = useServices();
   const window = useWindowDimensions();
   const [top, setTop] = useState(0);
@@ -88,12 +89,14 @@ export function PlannerMap({
     >
       <RouteMap {...useDrawing(planned)} padding={{ top, bottom }} />
       <View
-        style={styles.floating}
-        onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
+        style={[styles.floating, { borderColor: colors.outline }]}
+        onLayout={({ nativeEvent }) =>
+          setTop(space.sm + nativeEvent.layout.height)
+        }
       >
         {children}
       </View>
-      <View style={[styles.clear, { minHeight: window.height * CLEAR_SHARE }]}>
+      <View style={[styles.clear, { minHeight: clearHeight(window.height) }]}>
         {planned.outline && (
           <IconButton
             filled
@@ -109,7 +112,12 @@ export function PlannerMap({
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  floating: { paddingTop: space.sm, paddingHorizontal: space.sm },
+  floating: {
+    marginTop: space.sm,
+    marginHorizontal: space.sm,
+    borderRadius: corner.lg,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
   clear: {
     alignItems: 'flex-end',
     padding: space.sm,

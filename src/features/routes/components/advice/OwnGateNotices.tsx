@@ -1,6 +1,4 @@
-import type { Advice } from '@kervan/domain/routes/advice';
 import type { RouteChoice } from '@kervan/domain/routes/choice';
-import type { Comparison } from '@kervan/domain/routes/comparison';
 import type { Lane } from '@kervan/domain/vehicle';
 import { Button } from '../../../../shared/components/Button';
 import { Notice } from '../../../../shared/components/Notice';
@@ -52,43 +50,6 @@ export function OwnGateNotices({
             onPress={() => changePlanner({ gateIds: [] })}
           />
         </Notice>
-      )}
-    </>
-  );
-}
-
-/** What could still change the answer. */
-export function Caveats({ advice }: { advice: Advice }) {
-  const words = useWords();
-  const { t } = words;
-  const { reason, nearTie, mayBeQuicker, betterOnArrival, lookAgainAt } =
-    advice;
-  const say = (
-    sentence: 'nearTie' | 'mayBeQuicker' | 'betterOnArrival',
-    comparison: Comparison,
-  ) => t(`routes.advice.${sentence}`, comparisonValues(words, comparison));
-  const lookAgain = t('routes.advice.lookAgain');
-  return (
-    <>
-      {nearTie && nearTie.against !== reason?.against && (
-        <Notice icon="scale-balance" text={say('nearTie', nearTie)} />
-      )}
-      {mayBeQuicker && (
-        <Notice
-          icon="help-circle-outline"
-          text={say('mayBeQuicker', mayBeQuicker)}
-        />
-      )}
-      {lookAgainAt.length > 0 && (
-        <Notice
-          icon="update"
-          tone={betterOnArrival ? 'warn' : 'neutral'}
-          text={
-            betterOnArrival
-              ? `${say('betterOnArrival', betterOnArrival)} ${lookAgain}`
-              : lookAgain
-          }
-        />
       )}
     </>
   );
