@@ -198,6 +198,9 @@ describe('a submission', () => {
     test('holds 1,000 Turkish letters', () =>
       assertSucceeds(submit(kind, { text: 'ş'.repeat(1000) })));
 
+    test('holds 500 emoji', () =>
+      assertSucceeds(submit(kind, { text: '🚗'.repeat(500) })));
+
     test('cannot hold 1,001 characters', () =>
       assertFails(submit(kind, { text: 'x'.repeat(1001) })));
 

@@ -18,6 +18,7 @@ test.each([
 
 test.each([
   ['1,001 characters', { text: 'x'.repeat(1001) }],
+  ['more emoji than the rules take', { text: '🚗'.repeat(501) }],
   ['nothing but spaces', { text: ' \n ' }],
   ['an image over 300 KB', { image: 'AAAA'.repeat(100_001) }],
 ])('a message with %s is refused', (_fault, changes) => {

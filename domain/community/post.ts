@@ -3,7 +3,11 @@ import { z } from 'zod';
 
 export const MAX_POST_LENGTH = 1000;
 
-export const postTextSchema = z.string().trim().max(MAX_POST_LENGTH);
+/** Measured as the security rules measure it. Unlike zod's `max`, they count an emoji as two. */
+export const postTextSchema = z
+  .string()
+  .trim()
+  .refine(text => text.length <= MAX_POST_LENGTH);
 
 /** `flagged` is hidden by drivers' flags, until a moderator decides. */
 export const postStatusSchema = z.enum(['visible', 'flagged', 'hidden']);
