@@ -10,6 +10,7 @@ test('a driver writes a tip, leaves the form, and comes back to publish it', asy
   await tap('Share a tip');
   await tap('Choose a country');
   await tap('Serbia');
+  await tap('Border');
   await tap('Fuel');
   await fill('Tip', 'Fill up in Niš');
   await tap('Close');

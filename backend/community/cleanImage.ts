@@ -8,7 +8,7 @@ import {
 import { Refused } from '@kervan/domain/refusal';
 
 /** A small file can unpack into more pixels than the function has memory for. */
-const MOST_PIXELS = 4096 * 4096;
+const MOST_PIXELS = 2048 * 2048;
 const PICKER_FORMATS = [
   'VipsForeignLoadJpegBuffer',
   'VipsForeignLoadPngBuffer',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { tipPayloadSchema } from '../community/tip';
 import { targetSchema } from './target';
 
-export const BAN_DAYS = [1, 7, 30, 365] as const;
+export const BAN_DAYS = [1, 7, 30, 90] as const;
 export type BanDays = (typeof BAN_DAYS)[number];
 
 /** A ban names a post and not a driver, so a moderator need not know who made a report. */

@@ -48,12 +48,16 @@ interface Props {
 export function Decisions({ target, post, waiting }: Props) {
   const { t } = useWords();
   const deciding = useDecision();
+  const shown = post?.status === 'visible';
 
-  const button = (action: 'hide' | 'restore', label: string) => (
+  const button = (
+    action: 'hide' | 'restore',
+    label: 'hide' | 'keepHidden' | 'dismiss' | 'restore' | 'keep',
+  ) => (
     <Button
       fill
       kind="secondary"
-      label={label}
+      label={t(`moderation.${label}`)}
       busy={deciding.isPending && deciding.variables.action === action}
       disabled={deciding.isPending}
       onPress={() => deciding.mutate({ ...target, action })}
@@ -65,20 +69,13 @@ export function Decisions({ target, post, waiting }: Props) {
       <FailureNotice error={deciding.error} />
       {post ? (
         <Row wrap>
-          {post.status !== 'visible' &&
-            button('restore', t('moderation.restore'))}
-          {post.status === 'visible' &&
-            waiting &&
-            button('restore', t('moderation.keep'))}
-          {post.status !== 'hidden' && button('hide', t('moderation.hide'))}
-          {post.status === 'hidden' &&
-            waiting &&
-            button('hide', t('moderation.keepHidden'))}
+          {(waiting || !shown) && button('restore', shown ? 'keep' : 'restore')}
+          {(waiting || shown) && button('hide', shown ? 'hide' : 'keepHidden')}
           {'gateId' in post && <PromoteButton report={post} />}
           <BanButton target={target} />
         </Row>
       ) : (
-        button('hide', t('moderation.dismiss'))
+        button('hide', 'dismiss')
       )}
     </>
   );

@@ -4,13 +4,11 @@ import {
   type FlagReason,
 } from '@kervan/domain/moderation/flag';
 import { Button } from '../../../shared/components/Button';
-import { RowsCard } from '../../../shared/components/Card';
 import {
   FailureNotice,
   RefusalNotice,
 } from '../../../shared/components/FailureNotice';
-import { Icon } from '../../../shared/components/Icon';
-import { ListRow } from '../../../shared/components/ListRow';
+import { RadioRows } from '../../../shared/components/RadioRows';
 import { Screen } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
@@ -51,26 +49,15 @@ export function FlagScreen({ navigation, route }: ScreenProps<'Flag'>) {
     >
       {ban && <RefusalNotice refusal={ban} />}
       <Section title={t('moderation.flag.why')}>
-        <RowsCard>
-          {flagReasonSchema.options.map(reason => (
-            <ListRow
-              key={reason}
-              role="radio"
-              aria-checked={reason === chosen}
-              title={t(`moderation.flag.reason.${reason}`)}
-              end={
-                <Icon
-                  name={
-                    reason === chosen ? 'radiobox-marked' : 'radiobox-blank'
-                  }
-                  size={24}
-                  tone="accent"
-                />
-              }
-              onPress={() => setChosen(reason)}
-            />
-          ))}
-        </RowsCard>
+        <RadioRows
+          label={t('moderation.flag.why')}
+          options={flagReasonSchema.options.map(value => ({
+            value,
+            label: t(`moderation.flag.reason.${value}`),
+          }))}
+          value={chosen}
+          onChange={setChosen}
+        />
       </Section>
       <Text tone="neutral">{t('moderation.flag.explained')}</Text>
     </Screen>

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { Button } from '../../../../shared/components/Button';
-import { Choice, type Option } from '../../../../shared/components/Choice';
+import type { Option } from '../../../../shared/components/Choice';
 import { Dialog } from '../../../../shared/components/Dialog';
+import { RadioRows } from '../../../../shared/components/RadioRows';
 
 interface Props<Value> {
   /** Also the button's label until something is chosen. */
@@ -31,13 +32,13 @@ export function PickerButton<Value>({
       <Button
         fill
         kind="secondary"
-        icon="menu-down"
+        icon="chevron-down"
         label={chosen?.label ?? title}
         onPress={() => setOpen(true)}
       />
       {open && (
         <Dialog title={title} onDismiss={() => setOpen(false)}>
-          <Choice
+          <RadioRows
             label={title}
             options={options}
             value={value}

@@ -9,9 +9,8 @@ import {
   type TipPayload,
 } from '@kervan/domain/community/tip';
 import { Button } from '../../../../shared/components/Button';
-import { FormChoice } from '../../../../shared/components/Choice';
 import { FailureNotice } from '../../../../shared/components/FailureNotice';
-import { Column } from '../../../../shared/components/Layout';
+import { Column, Row } from '../../../../shared/components/Layout';
 import { Screen } from '../../../../shared/components/Screen';
 import { Text } from '../../../../shared/components/Text';
 import { FormField } from '../../../../shared/components/TextField';
@@ -44,6 +43,7 @@ export function TipForm({
     defaultValues: start,
   });
   const country = useController({ control, name: 'country' });
+  const category = useController({ control, name: 'category' });
 
   useEffect(
     () =>
@@ -70,12 +70,20 @@ export function TipForm({
       }
     >
       <Column gap="xs">
-        <PickerButton
-          title={t('community.tips.chooseCountry')}
-          options={countries}
-          value={country.field.value}
-          onChange={country.field.onChange}
-        />
+        <Row wrap>
+          <PickerButton
+            title={t('community.tips.chooseCountry')}
+            options={countries}
+            value={country.field.value}
+            onChange={country.field.onChange}
+          />
+          <PickerButton
+            title={t('community.tips.category')}
+            options={categories}
+            value={category.field.value}
+            onChange={category.field.onChange}
+          />
+        </Row>
         {country.fieldState.invalid && (
           <Text variant="bodySmall" tone="bad" aria-live="polite">
             {t('community.tips.countryMissing')}
@@ -92,12 +100,6 @@ export function TipForm({
         })}
         multiline
         contentStyle={styles.text}
-      />
-      <FormChoice
-        control={control}
-        name="category"
-        label={t('community.tips.category')}
-        options={categories}
       />
     </Screen>
   );

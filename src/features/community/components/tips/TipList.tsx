@@ -1,6 +1,8 @@
+import { sort } from 'd3-array';
 import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { tipsByCountry, type TipFilter } from '@kervan/domain/community/tip';
+import { fold } from '@kervan/domain/input/fold';
 import { Button } from '../../../../shared/components/Button';
 import { CountryOval } from '../../../../shared/components/CountryOval';
 import { EmptyState } from '../../../../shared/components/EmptyState';
@@ -21,7 +23,9 @@ export function TipList() {
     country: null,
     category: null,
   });
-  const sections = tipsByCountry(tips, filter).map(([key, data]) => ({
+  const sections = sort(tipsByCountry(tips, filter), ([country]) =>
+    fold(format.country(country)),
+  ).map(([key, data]) => ({
     key,
     data,
   }));
@@ -50,7 +54,7 @@ export function TipList() {
         </Column>
       }
       ListEmptyComponent={
-        feed.data && !showMore ? (
+        feed.data && !showMore && unpublished.length === 0 ? (
           <EmptyState
             icon="lightbulb-outline"
             title={t('community.tips.none')}
