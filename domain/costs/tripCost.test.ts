@@ -3,6 +3,7 @@ import { bundledTariffs } from '../../backend/costs/catalogue';
 import { across, costOf, stretch, toll } from '../../dev/testing/costs';
 import { countrySchema } from '../countries';
 import { vehicleClassSchema } from '../vehicle';
+import { headlineOf } from './tripCost';
 
 const nis = { label: 'Niš', country: 'RS', nights: 2, nightEur: null } as const;
 
@@ -81,10 +82,8 @@ test('the total is shared among the people', () => {
 });
 
 test('the headline is rounded, and never up where it says "at least"', () => {
-  const budget = { extras: [{ label: 'Gifts', eur: 203.5 }] };
-
-  expect(costOf([{}], { budget }).headlineEur).toBe(205);
-  expect(costOf([{ lodgings: [nis] }], { budget }).headlineEur).toBe(200);
+  expect(headlineOf({ eur: 204, complete: true })).toBe(205);
+  expect(headlineOf({ eur: 204, complete: false })).toBe(200);
 });
 
 test("a country with no tariffs is incomplete, even at the driver's own fuel price", () => {

@@ -23,8 +23,6 @@ export interface TripCost {
   totalEur: number;
   complete: boolean;
   missing: CostLine[];
-  /** The total, rounded as befits an estimate. */
-  headlineEur: number;
   perPersonEur: number;
   /** What serves both ways counts half for each. */
   byWay: { out: Subtotal; back: Subtotal | null };
@@ -85,7 +83,7 @@ function splitByWay(lines: CostLine[]): TripCost['byWay'] {
   };
 }
 
-/** "At least" must stay true, so an incomplete total is rounded down. */
+/** Rounded as befits an estimate, and down where "at least" must stay true. */
 export function headlineOf({ eur, complete }: Subtotal): number {
   const step = eur < 100 ? 1 : 5;
   return (complete ? Math.round(eur / step) : Math.floor(eur / step)) * step;
@@ -121,7 +119,6 @@ export function tripCost(trip: Trip, tariffs: Tariffs, now: number): TripCost {
     totalEur: total.eur,
     complete: total.complete,
     missing: lines.filter(line => line.eur === null),
-    headlineEur: headlineOf(total),
     perPersonEur: roundToCent(total.eur / budget.people),
     byWay: splitByWay(lines),
     byKind: groups(lines, line => line.kind).map(([kind, ofKind]) => ({

@@ -32,7 +32,7 @@ export function CostsScreen({ route: { params } }: ScreenProps<'Costs'>) {
   return (
     <Screen
       title={t('costs.title')}
-      footer={view === 'route' && cost && <CostHeadline cost={cost} compact />}
+      footer={view === 'route' && cost && <CostHeadline cost={cost} />}
     >
       <Choice
         label={t('costs.title')}
@@ -57,7 +57,9 @@ export function CostsScreen({ route: { params } }: ScreenProps<'Costs'>) {
           )}
           <RoutingNotice error={roads.error} onRetry={roads.retry} />
           {roads.loading && <Loading />}
-          {cost && <QuoteCost draft={draft} cost={cost} />}
+          {itineraries && cost && (
+            <QuoteCost draft={draft} itineraries={itineraries} cost={cost} />
+          )}
         </>
       ) : (
         <>

@@ -99,8 +99,8 @@ function sumWords(line: CostLine, words: Words): (string | false)[] {
   switch (sum.type) {
     case 'fuel': {
       const unit = unitOf(sum.fuelType);
-      const quantity = `${format.number(sum.quantity, 2)} ${unit}`;
-      const consumption = `${format.number(sum.consumption, 2)} ${unit}/100 km`;
+      const quantity = `${format.number(sum.quantity, 2)}\u00a0${unit}`;
+      const consumption = `${format.number(sum.consumption, 2)}\u00a0${unit}/100\u00a0km`;
       return [
         `${format.number(sum.km, 1)} km × ${consumption} = ${quantity}`,
         inEuros(times(quantity, sum.unitEur, 'EUR')),
