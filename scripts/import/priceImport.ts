@@ -46,7 +46,9 @@ export function priceCommand<Update extends PriceUpdate>({
       return;
     }
     const { saved, outdated } = await savePrices(connect(), updates);
-    console.log(`Saved: ${saved}. Left out, as a newer one is known: ${outdated}.`);
+    console.log(
+      `Saved: ${saved}. Left out, as a newer one is known: ${outdated}.`,
+    );
   }
 
   return new Command(name)

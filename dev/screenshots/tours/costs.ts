@@ -6,7 +6,7 @@ const row = (name: string) => new RegExp(`^${name}(,|$| )`);
 async function openLines(visit: Visit): Promise<void> {
   const { t } = visit;
   await visit.tap(t('costs.byCountry'));
-  await visit.tap(row(t('country.HU')));
+  await visit.tap(row(t('country.AT')));
   await visit.tap(row(t('costs.fuel.diesel')));
   await visit.tap(/^[^,]*(vignette|vinyet),/i);
   await visit.tap(row(t('country.RS')));

@@ -1,22 +1,13 @@
 import type { Tour } from '../Visit';
-import { field } from './trips';
+import { choosePlace } from './routes';
 
 export const weather: Tour = async visit => {
   const { t } = visit;
   await visit.signIn();
   await visit.tap(t('trips.title'));
   await visit.tap(t('trips.newPlan'));
-  for (const [label, town] of [
-    [t('routes.from'), 'Sofia'],
-    [t('routes.to'), 'Erzurum'],
-  ] as const) {
-    await visit.tap(field(label));
-    await visit.fill(t('routes.search.field'), town);
-    await visit
-      .control(new RegExp(`^${town} `))
-      .first()
-      .click();
-  }
+  await choosePlace(visit, t('routes.from'), 'Sofia');
+  await choosePlace(visit, t('routes.to'), 'Erzurum');
 
   async function shot(name: string, text: string | RegExp) {
     await visit.page.getByText(text).scrollIntoViewIfNeeded();
