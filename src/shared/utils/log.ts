@@ -1,4 +1,9 @@
 /** For a failure that the driver can do nothing about: `.catch(logFailure('…'))`. */
 export function logFailure(what: string) {
-  return (error: unknown): void => console.warn(`${what} failed:`, error);
+  // Not the whole error: a failed request carries the driver's token and position.
+  return (error: unknown): void =>
+    console.warn(
+      `${what} failed:`,
+      error instanceof Error ? error.stack : error,
+    );
 }
