@@ -8,6 +8,8 @@ const esModules = [
   '@rapideditor/country-coder',
 ];
 
+const indexCheck = '<rootDir>/__tests__/support/indexes.ts';
+
 const onNode = {
   testEnvironment: 'node',
   transform: {
@@ -39,7 +41,10 @@ const onPhone = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['<rootDir>/__tests__/support/nativeModules.js'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/testingLibrary.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/testingLibrary.ts',
+    indexCheck,
+  ],
   transform: {
     '\\.mjs$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
@@ -61,6 +66,7 @@ module.exports = {
     {
       ...onNode,
       displayName: 'server',
+      setupFilesAfterEnv: [indexCheck],
       testMatch: ['<rootDir>/(backend|scripts|dev|__tests__)/**/*.test.ts'],
     },
     {

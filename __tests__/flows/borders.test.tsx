@@ -51,6 +51,21 @@ test("another driver's report moves the least busy mark", async () => {
   expect(rowOf('Hamzabeyli')).not.toHaveTextContent(/Least busy/);
 });
 
+test('one new estimate redraws one row', async () => {
+  const gates = ['Kapıkule', 'Hamzabeyli', 'Dereköy', 'İpsala', 'Horgoš'];
+  await someoneReports(db, { gateId: 'ipsala', minutes: 60 });
+  await launch();
+  await expectRow('Hamzabeyli', /driving/);
+  const drawn = gates.map(gate => rowOf(gate).props);
+
+  await someoneReports(db, { gateId: 'hamzabeyli', minutes: 20 });
+
+  await expectRow('Hamzabeyli', /Community/);
+  expect(
+    gates.filter((gate, index) => rowOf(gate).props !== drawn[index]),
+  ).toEqual(['Hamzabeyli']);
+});
+
 test('a closed gate shows no figure', async () => {
   await someoneReports(db, { gateId: 'kapikule', minutes: 0 });
   await db.doc('crossings/kapikule').update({ active: false });
