@@ -33,8 +33,10 @@ export function usePurchase() {
       }
       await buyPremium(services, productId, requireDriverId());
     },
-    onError: () =>
-      void queryClient.invalidateQueries({ queryKey: [UNFINISHED_PURCHASE] }),
+    onError() {
+      // Not awaited: it retries for as long as the server is away.
+      void queryClient.invalidateQueries({ queryKey: [UNFINISHED_PURCHASE] });
+    },
   });
   // A purchase outlives the paywall that began it.
   const [pendingSince = null] = useMutationState({
