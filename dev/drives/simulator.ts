@@ -1,17 +1,23 @@
 // The preview's buttons that drive along whichever route is being navigated.
 import { range } from 'd3-array';
-import type { Fix } from '@kervan/domain/geo';
-import { MINUTE, SECOND } from '@kervan/domain/time/units';
+import { kmBetween, type Fix, type Point } from '@kervan/domain/geo';
+import { pointAt } from '@kervan/domain/navigation/course';
+import { HOUR, MINUTE, SECOND } from '@kervan/domain/time/units';
 import { activeDrive, startDrive } from '../../src/store/drive';
 import type { FakeLocation } from '../standIns/FakeLocation';
 import { fixesAlong, type Simulation } from './alongRoute';
 import { shifted } from './shifted';
 import { streetRoute } from './streetRoute';
 
-/** A simulated drive runs ahead of the clock, and the next one must go on from there. */
-function nextFixAt(): number {
+const JUMP_KMH = 200;
+
+/** A simulated drive runs ahead of the clock, and guidance ignores a jump that no car can make. */
+function earliestAt(point: Point): number {
   const last = activeDrive()?.session.progress.movement?.last;
-  return Math.max(Date.now(), (last?.at ?? 0) + 10 * SECOND);
+  const reached = last
+    ? last.at + (kmBetween(last, point) / JUMP_KMH) * HOUR
+    : 0;
+  return Math.max(Date.now(), Math.round(reached) + SECOND);
 }
 
 /** The next kilometres of the drive under way. */
@@ -27,7 +33,7 @@ export function fixesOnward(
   const fromKm = drive.session.progress.atKm;
   const toKm = Math.min(fromKm + km, route.distanceKm);
   return fixesAlong(route, {
-    startAt: nextFixAt(),
+    startAt: earliestAt(pointAt(drive.course, fromKm)),
     fromKm,
     toKm,
     ...simulation,
@@ -44,7 +50,7 @@ export function fixesAstray(): Fix[] {
   const stepKm = drive.course.route.precision === 'street' ? 0.01 : 2;
   return range(1, 26).map(step => ({
     ...shifted(movement.last, step * stepKm, (movement.heading ?? 0) - 90),
-    at: nextFixAt() + step * stepKm * MINUTE,
+    at: earliestAt(movement.last) + step * stepKm * MINUTE,
     accuracyM: 5,
     speedKmh: 60,
   }));

@@ -2,7 +2,7 @@
 // not know it, so 0 is believed only while the position stays put.
 import { bearing } from '@turf/bearing';
 import { z } from 'zod';
-import { fixSchema, kmBetween, lngLat, type Fix } from '../geo';
+import { fixSchema, kmBetween, lngLat, type Fix, type Point } from '../geo';
 import { HOUR, MINUTE, SECOND } from '../time/units';
 
 /** A standing phone seems to wander by up to this many times its accuracy. */
@@ -17,10 +17,14 @@ export const movementSchema = z.object({
   /** The last fix at which the vehicle had clearly moved. */
   anchor: fixSchema,
   speedKmh: z.number().nullable(),
-  /** In degrees, clockwise from north. */
   heading: z.number().nullable(),
 });
 export type Movement = z.infer<typeof movementSchema>;
+
+/** In degrees, clockwise from north. */
+export function headingOf(from: Point, to: Point): number {
+  return (bearing(lngLat(from), lngLat(to)) + 360) % 360;
+}
 
 export function movementAfter(before: Movement | null, fix: Fix): Movement {
   if (!before) {
@@ -38,6 +42,6 @@ export function movementAfter(before: Movement | null, fix: Fix): Movement {
     last: fix,
     anchor: fix,
     speedKmh: fix.speedKmh || average,
-    heading: (bearing(lngLat(before.anchor), lngLat(fix)) + 360) % 360,
+    heading: headingOf(before.anchor, fix),
   };
 }

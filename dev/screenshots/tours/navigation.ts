@@ -29,6 +29,24 @@ export const navigation: Tour = async visit => {
   await visit.shot('navigation-bar');
 };
 
+export const betterGate: Tour = async visit => {
+  const { t } = visit;
+  await visit.page.getByText('Horgoš', { exact: true }).first().click();
+  await visit.tap(t('routes.viaThisGate'));
+  await choosePlace(visit, t('routes.from'), 'Budapest');
+  await choosePlace(visit, t('routes.to'), 'Niš');
+  await visit.tap(t('routes.start'));
+  await visit.see(t('navigation.approximate'));
+  await visit.devAction('Drive 1 km of the route');
+  await visit.control(t('navigation.offer.accept')).waitFor();
+  await visit.shot('better-gate');
+  await visit.tap(t('navigation.offer.accept'));
+  await visit
+    .control(t('navigation.offer.accept'))
+    .waitFor({ state: 'hidden' });
+  await visit.shot('better-gate-taken');
+};
+
 export const streets: Tour = async visit => {
   const { t } = visit;
   await visit.see('Kapıkule');

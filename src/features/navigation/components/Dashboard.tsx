@@ -55,8 +55,8 @@ export function Dashboard({ drive }: { drive: Drive }) {
   return (
     <Column gap="none" fill>
       <DriveMap
-        route={route}
-        movement={movement}
+        course={course}
+        progress={session.progress}
         camera={camera}
         padding={{ top: top.height, bottom: bottom.height }}
         onPan={() => setCamera('free')}
@@ -96,7 +96,7 @@ export function Dashboard({ drive }: { drive: Drive }) {
         </Column>
       </Row>
       <View onLayout={bottom.onLayout}>
-        <TripPanel route={route} remainder={remainder} now={now} />
+        <TripPanel drive={drive} remainder={remainder} now={now} />
       </View>
     </Column>
   );

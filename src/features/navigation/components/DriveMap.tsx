@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
-import type { Movement } from '@kervan/domain/navigation/movement';
-import type { Precision, Route } from '@kervan/domain/routes/route';
+import type { Course } from '@kervan/domain/navigation/course';
+import type { Progress } from '@kervan/domain/navigation/guidance';
+import { poseOf } from '@kervan/domain/navigation/pose';
+import type { Precision } from '@kervan/domain/routes/route';
 import { NEAR_GATE_KM } from '@kervan/domain/waits/report';
 import { useWords } from '../../../shared/hooks/useWords';
 import { useServices } from '../../../shared/services/ServicesContext';
@@ -12,22 +14,21 @@ import { drawRoute } from '../../routes/utils/drawRoute';
 const ZOOMS: Record<Precision, number> = { street: 16, approximate: 10 };
 
 interface Props extends Pick<RouteMapProps, 'camera' | 'padding' | 'onPan'> {
-  route: Route;
-  movement: Movement | null;
+  course: Course;
+  progress: Progress;
 }
 
-export function DriveMap({ route, movement, camera, ...map }: Props) {
+export function DriveMap({ course, progress, camera, ...map }: Props) {
+  const { route } = course;
   const { RouteMap } = useServices();
   const { format } = useWords();
   const { conditions } = useGateConditions(route.vehicleClass);
+  const approachKm = camera === 'route' ? undefined : NEAR_GATE_KM;
   const drawing = useMemo(
-    () => drawRoute(route, conditions, format, NEAR_GATE_KM),
-    [route, conditions, format],
+    () => drawRoute(route, conditions, format, approachKm),
+    [route, conditions, format, approachKm],
   );
-  const driver = useMemo(
-    () => movement && { ...movement.last, heading: movement.heading ?? 0 },
-    [movement],
-  );
+  const driver = useMemo(() => poseOf(course, progress), [course, progress]);
   return (
     <RouteMap
       {...drawing}

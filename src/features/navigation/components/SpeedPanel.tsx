@@ -62,10 +62,11 @@ interface Props {
 
 export function SpeedPanel({ speedKmh, limit }: Props) {
   const { t } = useWords();
+  const { colors } = useAppTheme();
   const tooFast =
     limit?.kind === 'posted' && (speedKmh ?? 0) > limit.kmh + LEEWAY_KMH;
   return (
-    <Card style={styles.panel}>
+    <Card style={[styles.panel, { borderColor: colors.outlineVariant }]}>
       <Column gap="none" style={[styles.centred, styles.speed]}>
         <Text
           variant="headlineLarge"
@@ -97,6 +98,7 @@ export function SpeedPanel({ speedKmh, limit }: Props) {
 const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
+    borderWidth: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.sm + space.xs,

@@ -7,8 +7,9 @@ import {
 import { useAlert } from '../../../shared/hooks/useAlert';
 import { useWords } from '../../../shared/hooks/useWords';
 import { logFailure } from '../../../shared/utils/log';
+import { spokenWords } from '../../../shared/utils/spokenWords';
 import { activeDrive, updateSession, type Drive } from '../../../store/drive';
-import { offerText, spokenOffer } from '../utils/offerWords';
+import { offerText } from '../utils/offerWords';
 import { requestFromHere } from '../utils/requestFromHere';
 import { useAdviser } from './useAdviser';
 import { useVoice } from './useVoice';
@@ -28,7 +29,7 @@ export function useGateCheck(): (drive: Drive) => void {
     updateSession({ offer });
     if (offer && !announced.includes(offerKey(offer))) {
       updateSession({ announcedOffers: [...announced, offerKey(offer)] });
-      say(spokenOffer(words, offer));
+      say(offerText(spokenWords(words), offer));
       alert({
         title: offerText(words, offer),
         body: words.t('navigation.offer.open'),
