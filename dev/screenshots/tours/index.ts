@@ -5,7 +5,7 @@ import { borders, queue } from './borders';
 import { chat, moderation, tips } from './community';
 import { costs } from './costs';
 import { premium } from './premium';
-import { navigation, streets } from './navigation';
+import { betterGate, navigation, streets } from './navigation';
 import { trips } from './trips';
 import { planner, savedRoutes } from './routes';
 import { weather } from './weather';
@@ -22,6 +22,7 @@ export const TOURS: Record<string, Tour> = {
   premium,
   weather,
   navigation,
+  betterGate,
   streets,
   chat,
   tips,
