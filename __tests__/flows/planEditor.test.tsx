@@ -1,8 +1,14 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { range } from 'd3-array';
 import { Share } from 'react-native';
 import { DAY } from '@kervan/domain/time/units';
 import { newStop } from '@kervan/domain/trips/plan';
+import type { Login } from '../../dev/samples/logins';
 import { fill, launch, shiftClock, tap } from '../support/phone';
 import {
   addPlan,
@@ -16,7 +22,7 @@ import {
   YEAR,
 } from '../support/plans';
 import { addDriver } from '../support/project';
-import type { Login } from '../../dev/samples/logins';
+import { markersOnMap } from '../support/routes';
 
 let driver: Login;
 
@@ -121,7 +127,7 @@ describe('a saved plan', () => {
     await expectPlans(driver, { out: { stops: [{ nights: 1 }] } });
   });
 
-  test('keeps the gate that the driver chooses', async () => {
+  test('keeps the gate that the driver chooses, also on the map', async () => {
     await tap('Kapıkule');
     await tap('Hamzabeyli');
 
@@ -129,6 +135,10 @@ describe('a saved plan', () => {
 
     expect(screen.getByText(/Your choice/)).toBeOnTheScreen();
     await expectPlans(driver, { out: { gateIds: ['hamzabeyli'] } });
+    await tap('Show on the map');
+    await waitFor(() =>
+      expect(markersOnMap('gate').join()).toMatch('Hamzabeyli'),
+    );
   });
 
   test('switches to another corridor with a tap', async () => {

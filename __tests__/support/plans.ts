@@ -6,8 +6,9 @@ import { newWay } from '@kervan/domain/trips/plan';
 import { toSavedPlan, type SavedPlan } from '@kervan/domain/trips/savedPlan';
 import { DEFAULT_VEHICLE } from '@kervan/domain/vehicle';
 import type { Login } from '../../dev/samples/logins';
-import { fill, tap } from './phone';
+import { tap } from './phone';
 import { db, stored } from './project';
+import { pickPlace } from './routes';
 
 export const YEAR = new Date().getFullYear() + 1;
 const KOELN: Town = { label: 'Köln', country: 'DE', lat: 50.94, lng: 6.96 };
@@ -66,9 +67,7 @@ export async function pickTown(
   town: string,
 ): Promise<void> {
   await tap(control);
-  await fill('Town or gate', town);
-  const [best] = await screen.findAllByRole('button', { name: town });
-  await userEvent.press(best!);
+  await pickPlace(town);
 }
 
 /** From the Trip tab. */

@@ -1,10 +1,13 @@
 import {
+  forecastOf,
   IN_JANUARY,
   NIS,
   planLeaving,
   workedOut,
 } from '../../dev/testing/trips';
+import { toggleBought } from '../costs/purchases';
 import { cheaperCorridor, compareCorridors } from './corridors';
+import { withBought } from './draft';
 import { changeWay, newStop, type Plan } from './plan';
 
 const plan = planLeaving(
@@ -23,9 +26,9 @@ test('the corridors are set side by side, by time and by cost', () => {
 });
 
 test('switching to a corridor gives the total that was shown for it', () => {
-  const { gateIds, totalEur } = corridorsOf(plan)[1]!;
+  const { steering, totalEur } = corridorsOf(plan)[1]!;
 
-  const switched = changeWay(plan, 'out', { gateIds });
+  const switched = changeWay(plan, 'out', steering);
 
   expect(workedOut(switched).cost.totalEur).toBe(totalEur);
   expect(corridorsOf(switched).map(({ current }) => current)).toEqual([
@@ -39,7 +42,7 @@ test('switching keeps a chosen gate that the other corridor passes too', () => {
     changeWay(plan, 'out', { gateIds: ['batrovci', 'gradina'] }),
   );
 
-  expect(byHungary!.gateIds).toEqual(['gradina']);
+  expect(byHungary!.steering.gateIds).toEqual(['gradina']);
 });
 
 test('a corridor with a missing price is never called the cheapest', () => {
@@ -64,7 +67,28 @@ test('a cheaper corridor is advised only to a plan that does not take it', () =>
 
   expect(cheaperCorridor(corridorsOf(byCroatia))).toMatchObject({
     via: ['HU'],
-    gateIds: [],
   });
   expect(cheaperCorridor(corridorsOf(plan))).toBeNull();
+});
+
+describe('when the Hungarian gates turn slow, Horgoš most of all', () => {
+  const waits: Record<string, number> = {
+    horgos: 400,
+    kelebija: 200,
+    djala: 200,
+  };
+  const firstGateOf = (trip: Plan) =>
+    workedOut(trip, { waitAt: ({ id }) => forecastOf(waits[id] ?? 10) }).out
+      .timeline.borders[0]!.gate.id;
+
+  test('an open plan moves to another corridor', () => {
+    expect(firstGateOf(plan)).toBe('batrovci');
+  });
+
+  test('a plan with a vignette bought moves only to another gate', () => {
+    const { cost, ...itineraries } = workedOut(plan);
+    const bought = toggleBought(cost.purchases[0]!, []);
+
+    expect(firstGateOf(withBought(plan, bought, itineraries))).toBe('kelebija');
+  });
 });

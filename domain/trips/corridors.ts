@@ -7,20 +7,20 @@ import { borderOf } from '../gates/gate';
 import { adviseGates } from '../routes/advice';
 import type { ScoredOption } from '../routes/scoring';
 import type { Conditions } from './conditions';
-import { adviceInputOf } from './gates';
+import { adviceInputOf, bordersOf } from './gates';
 import {
   itineraryOf,
   pricePlan,
   type Itineraries,
   type Itinerary,
 } from './itinerary';
-import type { Plan } from './plan';
+import type { Plan, Steering } from './plan';
 
 export interface CorridorChoice {
   /** The countries that set it apart, to name it by. */
   via: Country[];
-  /** Give these to the way to switch to this corridor. */
-  gateIds: string[];
+  /** Give this to the way to switch to the corridor. */
+  steering: Steering;
   route: ScoredOption;
   /** Of the whole trip, since one vignette may serve both ways. */
   totalEur: number;
@@ -34,27 +34,18 @@ export interface CorridorChoice {
 const WORTH_SAVING_EUR = 10;
 const LONGEST_DETOUR_MIN = 60;
 
-const bordersOf = ({ visits }: ScoredOption) =>
-  visits.map(({ gate }) => borderOf(gate));
-
-/**
- * The driver's own gates where the corridor passes them, and its gates where it
- * leaves the suggested corridor. Any other border stays open to suggestion.
- */
-function gateIdsFor(
+/** The driver's own gates stay where the corridor passes them. The rest are suggested. */
+function steeringFor(
   corridor: ScoredOption,
-  suggested: ScoredOption,
   { course, chosenGateIds }: Itinerary,
-): string[] {
-  const kept = course.gates.filter(
-    gate =>
-      chosenGateIds.includes(gate.id) &&
-      bordersOf(corridor).includes(borderOf(gate)),
+): Steering {
+  const borders = bordersOf(corridor);
+  const gateIds = chosenGateIds.filter(id =>
+    course.gates.some(
+      gate => gate.id === id && borders.includes(borderOf(gate)),
+    ),
   );
-  const needed = corridor.visits
-    .map(({ gate }) => gate)
-    .filter(gate => !bordersOf(suggested).includes(borderOf(gate)));
-  return [...kept, ...needed].map(({ id }) => id);
+  return { gateIds, borders };
 }
 
 export function compareCorridors(
@@ -67,14 +58,19 @@ export function compareCorridors(
   if (!planned) {
     return [];
   }
-  const { best, corridors } = adviseGates(adviceInputOf(planned.course));
+  const { corridors } = adviseGates(adviceInputOf(planned.course));
   const choices = corridors.flatMap(corridor => {
-    const gateIds = gateIdsFor(corridor, best ?? corridor, planned);
-    const switched = itineraryOf(way, planned.course, gateIds);
+    const steering = steeringFor(corridor, planned);
+    const switched = itineraryOf(
+      way,
+      planned.course,
+      steering.gateIds,
+      steering.borders,
+    );
     if (!switched) {
       return [];
     }
-    const { route, chosenGateIds } = switched;
+    const { route } = switched;
     const { totalEur, complete, missing } = pricePlan(
       plan,
       { ...itineraries, [way]: switched },
@@ -83,7 +79,7 @@ export function compareCorridors(
     const current = bordersOf(route).join() === bordersOf(planned.route).join();
     return {
       via: corridor.via,
-      gateIds: chosenGateIds,
+      steering,
       route,
       totalEur,
       complete,
@@ -102,7 +98,7 @@ export function compareCorridors(
 
 export interface CheaperCorridor extends Pick<
   CorridorChoice,
-  'via' | 'gateIds'
+  'via' | 'steering'
 > {
   savedEur: number;
   longerMin: number;
@@ -123,6 +119,6 @@ export function cheaperCorridor(
   return savedEur >= WORTH_SAVING_EUR &&
     longerMin <= LONGEST_DETOUR_MIN &&
     via.length > 0
-    ? { via, gateIds: cheapest.gateIds, savedEur, longerMin }
+    ? { via, steering: cheapest.steering, savedEur, longerMin }
     : null;
 }

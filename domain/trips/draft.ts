@@ -2,6 +2,7 @@
 // way's departure is set on the clocks of the town where it begins.
 import type { z } from 'zod';
 import { EMPTY_BUDGET } from '../costs/budget';
+import type { Tick } from '../costs/purchases';
 import type { Way } from '../costs/trip';
 import type { Country } from '../countries';
 import type { Place } from '../geo';
@@ -9,6 +10,8 @@ import { townSchema, type Town } from '../routes/route';
 import { withStop } from '../routes/stops';
 import { instantOf, localTime } from '../time/localTime';
 import type { Vehicle } from '../vehicle';
+import { bordersOf } from './gates';
+import { waysOf, type Itineraries } from './itinerary';
 import { journeyRequest } from './journeys';
 import {
   changeWay,
@@ -108,4 +111,21 @@ export function stopsWith(
 ): Stop[] {
   const stops = plan[way]?.stops ?? [];
   return [...stops.slice(0, index), newStop(place), ...stops.slice(index)];
+}
+
+/** Once a vignette is bought, changing waits must not move the plan to other countries. */
+export function withBought<Ticked extends Plan>(
+  plan: Ticked,
+  bought: Tick[],
+  itineraries: Itineraries | null,
+): Ticked {
+  const settled =
+    itineraries && bought.some(({ kind }) => kind === 'vignette')
+      ? waysOf(itineraries)
+      : [];
+  return settled.reduce<Ticked>(
+    (kept, { way, route }) =>
+      changeWay(kept, way, { borders: bordersOf(route) }),
+    { ...plan, bought },
+  );
 }

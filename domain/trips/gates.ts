@@ -1,6 +1,7 @@
 // Which gates a plan takes: those that the driver chose, and for every other
 // border the one that the gate advice suggests for the time of arrival.
 import { bisector, least, sort, sum } from 'd3-array';
+import { borderOf } from '../gates/gate';
 import { choicesByBorder, type BorderChoices } from '../routes/alternatives';
 import {
   legsOf,
@@ -59,6 +60,26 @@ export function narrowTo(
     }
   }
   return { chosenGateIds, options };
+}
+
+export function bordersOf({ visits }: ScoredOption): string[] {
+  return [...new Set(visits.map(({ gate }) => borderOf(gate)))];
+}
+
+/** The options that cross only these borders, or all of them if none does. */
+export function keepingTo(
+  borders: string[],
+  options: JourneyOption[],
+  { journey, gates }: Course,
+): JourneyOption[] {
+  const gateIds = gates
+    .filter(gate => borders.includes(borderOf(gate)))
+    .map(({ id }) => id);
+  const legKeepsTo = journey.legs.map(
+    ({ crossing }) => !crossing || gateIds.includes(crossing.gateId),
+  );
+  const kept = options.filter(({ legs }) => legs.every(leg => legKeepsTo[leg]));
+  return borders.length > 0 && kept.length > 0 ? kept : options;
 }
 
 function obstacleCount({ visits }: ScoredOption): number {

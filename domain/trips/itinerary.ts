@@ -5,7 +5,7 @@ import { legsOf } from '../routes/journey';
 import { joinStretches, joinTolls } from '../routes/outline';
 import type { ScoredOption } from '../routes/scoring';
 import type { Conditions } from './conditions';
-import { bestRoute, narrowTo } from './gates';
+import { bestRoute, keepingTo, narrowTo } from './gates';
 import { journeyFits, type Journeys } from './journeys';
 import type { Plan, Travel } from './plan';
 import { timelineOf, type Course, type Timeline } from './timeline';
@@ -35,12 +35,13 @@ export function itineraryOf(
   way: Way,
   course: Course,
   gateIds: string[],
+  borders: string[] = [],
 ): Itinerary | null {
   const { chosenGateIds, options } = narrowTo(
     course.journey,
     gateIds.filter(id => course.gates.some(gate => gate.id === id)),
   );
-  const route = bestRoute(course, options);
+  const route = bestRoute(course, keepingTo(borders, options, course));
   if (!route) {
     return null;
   }
@@ -68,9 +69,9 @@ export function itinerariesOf(
     if (!wayPlan || !journey || !journeyFits(journey, plan, way)) {
       return null;
     }
-    const { departureAt: departAt, stops, gateIds } = wayPlan;
+    const { departureAt: departAt, stops, gateIds, borders } = wayPlan;
     const course = { journey, gates, waitAt, traveller, departAt, stops };
-    return itineraryOf(way, course, gateIds);
+    return itineraryOf(way, course, gateIds, borders);
   };
   const out = workOut('out');
   const back = workOut('back');

@@ -26,8 +26,13 @@ const wayPlanSchema = z.object({
   stops: z.array(stopSchema).max(MAX_STOPS),
   /** The gates that the driver chose, the latest first. The rest are suggested. */
   gateIds: z.array(gateIdSchema).max(30),
+  /** The corridor that suggestions keep to, such as HU-RS, RS-BG and BG-TR. Empty for any. */
+  borders: z.array(z.string()).max(30),
 });
 export type WayPlan = z.infer<typeof wayPlanSchema>;
+
+/** The driver's say in which gates a way takes. */
+export type Steering = Pick<WayPlan, 'gateIds' | 'borders'>;
 
 export const planSchema = z.object({
   origin: placeSchema,
@@ -55,7 +60,7 @@ export function newStop({ label, lat, lng }: Place): Stop {
 }
 
 export function newWay(departureAt: number): WayPlan {
-  return { departureAt, stops: [], gateIds: [] };
+  return { departureAt, stops: [], gateIds: [], borders: [] };
 }
 
 export function newPlan(

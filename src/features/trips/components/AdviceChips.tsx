@@ -52,7 +52,7 @@ export function AdviceChips({ departures, corridors, clock, onTake }: Props) {
           kind="secondary"
           icon="cash-multiple"
           label={cheaperWords(cheaper, words)}
-          onPress={() => onTake({ gateIds: cheaper.gateIds })}
+          onPress={() => onTake(cheaper.steering)}
         />
       )}
     </>

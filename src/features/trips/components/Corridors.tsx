@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Way } from '@kervan/domain/costs/trip';
 import type { CorridorChoice } from '@kervan/domain/trips/corridors';
+import type { Steering } from '@kervan/domain/trips/plan';
 import { Badge } from '../../../shared/components/Badge';
 import { Fold } from '../../../shared/components/Fold';
 import { Column, Row } from '../../../shared/components/Layout';
@@ -59,7 +60,7 @@ function CorridorRow({
 interface Props {
   way: Way;
   choices: CorridorChoice[];
-  onSwitch(gateIds: string[]): void;
+  onSwitch(steering: Steering): void;
 }
 
 /** The corridors of one way, side by side. */
@@ -79,7 +80,7 @@ export function Corridors({ way, choices, onSwitch }: Props) {
         <CorridorRow
           key={choice.via.join()}
           choice={choice}
-          onPress={() => onSwitch(choice.gateIds)}
+          onPress={() => onSwitch(choice.steering)}
         />
       ))}
     </Fold>

@@ -76,11 +76,7 @@ export function WaySection({ plan, way, workedOut, onChange }: Props) {
         loading={roads.loading}
         onChange={change}
       />
-      <Corridors
-        way={way}
-        choices={alternatives.corridors}
-        onSwitch={gateIds => change({ gateIds })}
-      />
+      <Corridors way={way} choices={alternatives.corridors} onSwitch={change} />
       {itinerary && <WayWeather itinerary={itinerary} />}
     </>
   );

@@ -1,7 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { Tick } from '@kervan/domain/costs/purchases';
-import { newDraft, type Draft } from '@kervan/domain/trips/draft';
+import {
+  newDraft,
+  type CompleteDraft,
+  type Draft,
+} from '@kervan/domain/trips/draft';
 import type { SavedPlan } from '@kervan/domain/trips/savedPlan';
 import { dropDraft, keepDraft, usePlanDrafts } from '../../../store/planDrafts';
 import { useSettings } from '../../../store/settings';
@@ -40,11 +43,11 @@ export function usePlanEditor(planId: string) {
   });
 
   /** Ticking off a purchase should not need a Save as well. */
-  function tick(bought: Tick[]): void {
+  function tick(ticked: CompleteDraft): void {
     if (saved && !edited) {
-      save.mutate({ ...saved, bought });
+      save.mutate({ ...saved, ...ticked });
     } else {
-      edit({ ...draft, bought });
+      edit(ticked);
     }
   }
 

@@ -103,9 +103,14 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>) {
             />
           </Section>
         )}
-        {shownCost && (
+        {isComplete(draft) && shownCost && (
           <Section title={t('trips.money')}>
-            <CostFolds editor={editor} cost={shownCost} />
+            <CostFolds
+              plan={draft}
+              editor={editor}
+              itineraries={itineraries}
+              cost={shownCost}
+            />
             <Disclaimer />
           </Section>
         )}

@@ -10,6 +10,7 @@ import {
   rangeText,
   roughDuration,
 } from '../../borders/utils/waitWords';
+import { tripName } from '../../routes/utils/adviceWords';
 
 /** "Köln → Kayseri". */
 export function planTitle(
@@ -17,7 +18,7 @@ export function planTitle(
   { t }: Words,
 ): string {
   return origin && destination
-    ? `${origin.label} → ${destination.label}`
+    ? tripName({ origin, destination })
     : t('trips.unnamed');
 }
 

@@ -2,11 +2,18 @@ import type { BorderEvent } from '@kervan/domain/trips/events';
 import type { Itinerary } from '@kervan/domain/trips/itinerary';
 import { warningsAt, type BorderWarning } from '@kervan/domain/trips/warnings';
 import { laneOf, type Lane } from '@kervan/domain/vehicle';
+import { Badge } from '../../../../shared/components/Badge';
+import { Row } from '../../../../shared/components/Layout';
 import { Notice } from '../../../../shared/components/Notice';
 import { Text } from '../../../../shared/components/Text';
 import { useWords } from '../../../../shared/hooks/useWords';
-import { directionText, toneOfWait } from '../../../borders/utils/waitWords';
-import { obstacleWords, waitWords } from '../../utils/planWords';
+import {
+  directionText,
+  rangeText,
+  roughDuration,
+  toneOfWait,
+} from '../../../borders/utils/waitWords';
+import { obstacleWords } from '../../utils/planWords';
 import { HaltRow, OnTheWay } from './Step';
 
 function WarningNotice({
@@ -53,7 +60,15 @@ export function BorderStep({ border, itinerary, onPress }: Props) {
         title={gate.name}
         onPress={onPress}
       >
-        <Text>{waitWords(wait, words)}</Text>
+        <Row wrap gap="xs">
+          <Badge
+            tone={toneOfWait(wait.minutes)}
+            icon="timer-sand"
+            label={roughDuration(words, wait.minutes)}
+          />
+          <Text>{t(`borders.kind.${wait.kind}`)}</Text>
+          <Text>({rangeText(words, wait)})</Text>
+        </Row>
         <Text variant="bodySmall" tone="neutral">
           {directionText(words, gate, direction)} ·{' '}
           {chosen ? t('trips.gate.chosen') : t('trips.gate.suggested')}

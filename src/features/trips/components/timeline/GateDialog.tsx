@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Country } from '@kervan/domain/countries';
 import type { GateChoice } from '@kervan/domain/routes/alternatives';
@@ -7,6 +7,7 @@ import type { Itinerary } from '@kervan/domain/trips/itinerary';
 import { laneOf } from '@kervan/domain/vehicle';
 import { Dialog } from '../../../../shared/components/Dialog';
 import { Column } from '../../../../shared/components/Layout';
+import { ListRow } from '../../../../shared/components/ListRow';
 import { Text } from '../../../../shared/components/Text';
 import { space } from '../../../../shared/constants/theme';
 import { useWords } from '../../../../shared/hooks/useWords';
@@ -14,6 +15,8 @@ import { PassportSwitch } from '../../../borders/components/PassportSwitch';
 import { directionText } from '../../../borders/utils/waitWords';
 import { obstacleWords, waitWords } from '../../utils/planWords';
 import { RadioRow } from '../RadioRow';
+
+const SHOWN_AT_FIRST = 4;
 
 function ChoiceDetails({
   choice,
@@ -32,6 +35,9 @@ function ChoiceDetails({
   const longerMin = Math.round(choice.totalMin - itinerary.route.totalMin);
   return (
     <>
+      {choice.option === itinerary.route.option && (
+        <Text tone="accent">{t('trips.gate.current')}</Text>
+      )}
       {longerMin !== 0 && (
         <Text tone={longerMin > 0 ? 'warn' : 'good'}>
           {t(longerMin > 0 ? 'trips.gate.longer' : 'trips.gate.shorter', {
@@ -63,6 +69,8 @@ export function GateDialog({ itinerary, into, onChoose, onDismiss }: Props) {
       [],
     [itinerary, into],
   );
+  const [unfolded, setUnfolded] = useState(false);
+  const shown = unfolded ? choices : choices.slice(0, SHOWN_AT_FIRST);
   const { chosenGateIds } = itinerary;
   const chosenElsewhere = chosenGateIds.filter(
     id => !choices.some(({ visit }) => visit.gate.id === id),
@@ -83,7 +91,7 @@ export function GateDialog({ itinerary, into, onChoose, onDismiss }: Props) {
             {t('trips.gate.automaticDetail')}
           </Text>
         </RadioRow>
-        {choices.map(choice => {
+        {shown.map(choice => {
           const { id, name } = choice.visit.gate;
           return (
             <RadioRow
@@ -96,7 +104,18 @@ export function GateDialog({ itinerary, into, onChoose, onDismiss }: Props) {
             </RadioRow>
           );
         })}
-        {choices.some(({ visit }) => visit.gate.passportLimited) && (
+        {shown.length < choices.length && (
+          <ListRow
+            icon="chevron-down"
+            tone="accent"
+            end={false}
+            title={t('borders.moreGates', {
+              count: choices.length - shown.length,
+            })}
+            onPress={() => setUnfolded(true)}
+          />
+        )}
+        {shown.some(({ visit }) => visit.gate.passportLimited) && (
           <PassportSwitch />
         )}
       </Column>
