@@ -232,10 +232,11 @@ service cloud.firestore {
         }
 
         function isWay(way) {
-          return hasExactly(way, ['departureAt', 'stops', 'gateIds'])
+          return hasExactly(way, ['departureAt', 'stops', 'gateIds', 'borders'])
             && way.departureAt is number
             && isList(way.stops, 20)
-            && isList(way.gateIds, 30);
+            && isList(way.gateIds, 30)
+            && isList(way.borders, 30);
         }
 
         function isPlan(plan) {
