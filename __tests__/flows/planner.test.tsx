@@ -90,6 +90,17 @@ test('after a restart without a signal, another gate can still be picked', async
   expect(markersOnMap('gate')).toEqual(['Hamzabeyli']);
 });
 
+test('Start opens navigation, which asks for the location', async () => {
+  await planFromSofia();
+  phone.location.allowed = false;
+
+  await tap('Start');
+
+  expect(
+    await screen.findByRole('button', { name: 'Open settings' }),
+  ).toBeOnTheScreen();
+});
+
 test('a stop is put on the route', async () => {
   await planFromSofia();
 

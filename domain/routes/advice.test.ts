@@ -80,6 +80,27 @@ test('leaving now, a silent gate earns no detour but is mentioned', async () => 
   expect(ids(mayBeQuicker!.takes)).toEqual(['hamzabeyli']);
 });
 
+test('a slow way that catches up through a silent gate is no near tie', async () => {
+  const waits = {
+    gradina: live(0),
+    strezimirovci: live(0),
+    kapikule: live(240),
+  };
+  const trip = ['Beograd', 'İstanbul'];
+  const { best, ranked } = await advise(trip, {
+    ...waits,
+    hamzabeyli: forecast(0),
+  });
+  const slowWay = ranked.find(
+    ({ visits }) => ids(visits).join() === 'strezimirovci,hamzabeyli',
+  );
+  const tyingWait = forecast(Math.ceil(best!.totalMin - slowWay!.totalMin) + 1);
+
+  const { nearTie } = await advise(trip, { ...waits, hamzabeyli: tyingWait });
+
+  expect(nearTie).toBeNull();
+});
+
 test('for a later departure a forecast can earn a detour', async () => {
   const waits = { kapikule: forecast(240), hamzabeyli: forecast(30) };
 

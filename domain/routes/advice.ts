@@ -43,13 +43,11 @@ export interface Advice {
 }
 
 const isLive = ({ wait }: GateVisit) => wait.kind === 'live';
+const isProven = (visit: GateVisit) => isLive(visit) && !visit.wait.doubt;
 
 /** Silence never earns a detour, nor does a wait that may well be longer than it is said to be. */
 function restsOnLiveFigures({ takes, avoids }: Comparison): boolean {
-  return (
-    takes.every(visit => isLive(visit) && !visit.wait.doubt) &&
-    [...takes, ...avoids].some(isLive)
-  );
+  return takes.every(isProven) && [...takes, ...avoids].some(isLive);
 }
 
 export function isUsable({ visits }: ScoredOption): boolean {
@@ -116,14 +114,22 @@ function explain(
   shortest: ScoredOption,
   others: ScoredOption[],
 ) {
-  const runnerUp = others.find(({ totalMin }) => totalMin >= best.totalMin);
+  const silent = others.find(({ totalMin }) => totalMin < best.totalMin);
+  const mayBeQuicker = silent ? compare(silent, best) : null;
+  // A slow way that catches up only through an unproven gate is no rival.
+  const isUnproven = (visit: GateVisit) =>
+    !isProven(visit) &&
+    mayBeQuicker?.takes.some(({ gate }) => gate === visit.gate);
+  const runnerUp = others.find(
+    ({ totalMin, visits }) =>
+      totalMin >= best.totalMin && !visits.some(isUnproven),
+  );
   const rival = best === shortest ? runnerUp : shortest;
   const tied = runnerUp && runnerUp.totalMin - best.totalMin < NEAR_TIE_MIN;
-  const silent = others.find(({ totalMin }) => totalMin < best.totalMin);
   return {
     reason: rival ? compare(best, rival) : null,
     nearTie: tied ? compare(best, runnerUp) : null,
-    mayBeQuicker: silent ? compare(silent, best) : null,
+    mayBeQuicker,
   };
 }
 

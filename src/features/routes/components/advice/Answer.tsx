@@ -1,5 +1,4 @@
 import type { RouteChoice } from '@kervan/domain/routes/choice';
-import { NEAR_TIE_MIN } from '@kervan/domain/routes/comparison';
 import type { GateVisit } from '@kervan/domain/routes/scoring';
 import { Column } from '../../../../shared/components/Layout';
 import { Text } from '../../../../shared/components/Text';

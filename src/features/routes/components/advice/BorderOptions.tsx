@@ -33,12 +33,13 @@ function rowOf(offer: GateOffer, offers: GateOffer[]) {
     offers,
     ({ scored }) => scored.drivingMin,
   );
+  const elsewhereMin = beyondShared(offer, offers, waitingElsewhere);
   const parts: BarPart[] = [
     { minutes: extraDrivingMin, tone: 'accent' },
     { minutes: wait.minutes, tone: toneOfExpected(wait) },
-    { minutes: beyondShared(offer, offers, waitingElsewhere), tone: 'neutral' },
+    { minutes: elsewhereMin, tone: 'neutral' },
   ];
-  return { offer, extraDrivingMin, parts };
+  return { offer, extraDrivingMin, elsewhereMin, parts };
 }
 
 type RowProps = ReturnType<typeof rowOf> & {
@@ -49,6 +50,7 @@ type RowProps = ReturnType<typeof rowOf> & {
 function GateOption({
   offer,
   extraDrivingMin,
+  elsewhereMin,
   parts,
   fullMinutes,
   chosen,
@@ -74,6 +76,8 @@ function GateOption({
         <Text variant="labelMedium" tone={toneOfExpected(wait)}>
           {t('routes.waiting', { duration: waitText(words, wait) })}
         </Text>
+        {elsewhereMin >= 1 &&
+          ` · ${t('routes.advice.elsewhere', { duration: format.duration(elsewhereMin) })}`}
       </Text>
       <Text variant="bodySmall" tone="neutral">
         {basisText(words, wait)} · {format.km(offer.scored.distanceKm)}

@@ -6,7 +6,7 @@ import { IconButton } from '../../../../shared/components/IconButton';
 import { corner, space, useAppTheme } from '../../../../shared/constants/theme';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { useServices } from '../../../../shared/services/ServicesContext';
-import type { MapSegment } from '../../../../shared/types/map';
+import type { MapMarker, MapSegment } from '../../../../shared/types/map';
 import { usePlanner, type PlannerForm } from '../../../../store/planner';
 import type { PlannedRoute } from '../../hooks/usePlannedRoute';
 import {
@@ -64,6 +64,14 @@ function useDrawing({
   }, [outline, conditions, journey, choice, form, format]);
 }
 
+/** On the small map, the waits at several gates would cover each other. The panel lists them. */
+function uncrowded(markers: MapMarker[]): MapMarker[] {
+  const crowded = markers.filter(({ caption }) => caption !== null).length > 1;
+  return crowded
+    ? markers.map(marker => ({ ...marker, caption: null }))
+    : markers;
+}
+
 interface Props {
   planned: PlannedRoute;
   enlarged: boolean;
@@ -81,13 +89,18 @@ export function PlannerMap({
   const { colors } = useAppTheme();
   const { RouteMap } = useServices();
   const window = useWindowDimensions();
+  const { segments, markers } = useDrawing(planned);
   const [top, setTop] = useState(0);
   const bottom = enlarged ? 0 : corner.xl;
   return (
     <View
       style={[styles.grow, { paddingBottom: bottom, marginBottom: -bottom }]}
     >
-      <RouteMap {...useDrawing(planned)} padding={{ top, bottom }} />
+      <RouteMap
+        segments={segments}
+        markers={enlarged ? markers : uncrowded(markers)}
+        padding={{ top, bottom }}
+      />
       <View
         style={[styles.floating, { borderColor: colors.outline }]}
         onLayout={({ nativeEvent }) =>
