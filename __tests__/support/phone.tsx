@@ -2,6 +2,7 @@
 import {
   act,
   cleanup,
+  fireEvent,
   render,
   screen,
   userEvent,
@@ -87,11 +88,18 @@ export function shiftClock(by: number): void {
 
 /** Presses the control with that name, once it is there. */
 export async function tap(name: string | RegExp): Promise<void> {
-  await userEvent.press(
-    await screen.findByRole(/^(button|radio|switch|checkbox|tab|link)$/, {
+  const control = await screen.findByRole(
+    /^(button|radio|switch|checkbox|tab|link)$/,
+    {
       name,
-    }),
+    },
   );
+  if (control.props.accessibilityState?.selected === undefined) {
+    await userEvent.press(control);
+  } else {
+    // A tab. If a slow render held the finger down, it would take that for a long press.
+    await act(async () => fireEvent.press(control));
+  }
 }
 
 /** Replaces the text of the field with that label. */
