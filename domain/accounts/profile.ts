@@ -1,9 +1,13 @@
 import { z } from 'zod';
+import { textUpTo } from '../input/text';
 import { languageSchema } from '../language';
 import { Refused } from '../refusal';
 import { DEFAULT_VEHICLE, vehicleSchema } from '../vehicle';
 
-export const displayNameSchema = z.string().trim().min(2).max(30);
+export const DISPLAY_NAME_LENGTH = { least: 2, most: 30 };
+export const displayNameSchema = textUpTo(DISPLAY_NAME_LENGTH.most).min(
+  DISPLAY_NAME_LENGTH.least,
+);
 
 export const alertSchema = z.enum([
   'betterGate',

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { kmBetween, pointSchema, type Point } from '../geo';
 import { parseDecimal } from '../input/decimal';
+import { textUpTo } from '../input/text';
 import { DAY, MINUTE } from '../time/units';
 import { seriesSchema } from './series';
 
@@ -20,7 +21,7 @@ const contentSchema = seriesSchema.extend({
   /** The driver is still in the queue, so the minutes are a lower bound. */
   stillWaiting: z.boolean(),
   lanesOpen: lanesOpenSchema,
-  note: z.string().trim().max(MAX_NOTE_LENGTH),
+  note: textUpTo(MAX_NOTE_LENGTH),
 });
 
 /** An empty field is null; text that is no number is NaN, which is refused. */

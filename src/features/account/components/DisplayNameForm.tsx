@@ -1,7 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { displayNameSchema } from '@kervan/domain/accounts/profile';
+import {
+  DISPLAY_NAME_LENGTH,
+  displayNameSchema,
+} from '@kervan/domain/accounts/profile';
 import { Button } from '../../../shared/components/Button';
 import { FailureNotice } from '../../../shared/components/FailureNotice';
 import { FormField } from '../../../shared/components/TextField';
@@ -29,10 +32,7 @@ export function DisplayNameForm({ onSaved }: { onSaved?(): void }) {
         name="displayName"
         label={t('account.displayName')}
         hint={t('account.displayNameHint')}
-        whenInvalid={t('account.displayNameInvalid', {
-          least: displayNameSchema.minLength,
-          most: displayNameSchema.maxLength,
-        })}
+        whenInvalid={t('account.displayNameInvalid', DISPLAY_NAME_LENGTH)}
         autoComplete="nickname"
         autoFocus
         onSubmitEditing={() => submit()}
