@@ -2,6 +2,8 @@ import type { Tour, Visit } from '../Visit';
 
 const YEAR = new Date().getFullYear() + 1;
 
+const LONG_PRESS = 600;
+
 export const field = (label: string) => new RegExp(`^${label}: `);
 const row = (title: string) => new RegExp(title);
 
@@ -53,8 +55,20 @@ async function editTimeline(visit: Visit) {
   await visit.tap(t('common.close'));
   await visit.tap(/Batrovci/);
   await visit.shot('plan-gate', { whole: true });
+  await visit.tap(row(t('borders.moreGates', { count: 2 }).replace('2', '')));
   await visit.tap(/^Đala/);
   await visit.shot('plan-timeline', { whole: true });
+}
+
+async function dragSecondStopUp({ page }: Visit) {
+  const [first, second] = await page.getByTestId('drag-handle').all();
+  await first?.evaluate(handle => handle.scrollIntoView());
+  const top = await first?.boundingBox();
+  await second?.hover();
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS);
+  await page.mouse.move(top?.x ?? 0, top?.y ?? 0, { steps: 20 });
+  await page.mouse.up();
 }
 
 async function unfold(visit: Visit) {
@@ -98,8 +112,8 @@ export const trips: Tour = async visit => {
   await visit.devAction('Airplane mode on');
   await visit.tap(/^Köln/);
   await visit.shot('plan-offline');
-  await visit.tap(/\d Niš/);
-  await visit.tap(t('trips.stop.earlier'));
+  await dragSecondStopUp(visit);
+  await visit.see(t('trips.roadsOffline'));
   await visit.shot('plan-offline-edited', { whole: true });
   await visit.tap(t('trips.delete.button'));
   await visit.shot('plan-delete');

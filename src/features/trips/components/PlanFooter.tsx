@@ -62,7 +62,7 @@ export function PlanFooter({
       <Row style={styles.row}>
         <Column fill>
           {cost ? (
-            <CostHeadline cost={cost} compact />
+            <CostHeadline cost={cost} />
           ) : (
             <Text tone="neutral">
               {roads.loading ? t('trips.workingOut') : t('trips.noTotal')}

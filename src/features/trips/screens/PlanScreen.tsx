@@ -76,11 +76,7 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>) {
         />
         <FeedStatus feed={workedOut.feed} />
         {shownCost && (
-          <CostSummary
-            cost={shownCost}
-            people={draft.budget.people}
-            withHeadline={false}
-          />
+          <CostSummary cost={shownCost} people={draft.budget.people} />
         )}
         {isComplete(draft) && (
           <Section title={t('trips.timeline')}>
