@@ -5,9 +5,11 @@ import { DEFAULT_VEHICLE } from '@kervan/domain/vehicle';
 import { estimateWait } from '@kervan/domain/waits/estimate';
 import { SOFIA } from '../../dev/standIns/devActions';
 import { sensor } from '../../dev/waits/observations';
+import { fetchRoute } from '../../src/features/routes/api/routing';
 import { callFunction } from '../../src/shared/services/callFunction';
 import { refusalOf } from '../../src/shared/services/failure';
 import { useThread } from '../../src/store/assistant';
+import { activeDrive, startDrive } from '../../src/store/drive';
 import { openInPlanner, usePlanner } from '../../src/store/planner';
 import {
   fill,
@@ -64,6 +66,29 @@ test('acceptance check 9: "fuel stop near Sofia" shows a stop card, and "Add to 
   ]);
   await tap('On your route: show the map');
   expect(await screen.findByText(/3 stops/)).toBeOnTheScreen();
+});
+
+test('during navigation, the stop goes into the drive', async () => {
+  const backend = await launch();
+  await tap('Assistant');
+  const route = await fetchRoute(backend, {
+    origin: NIS,
+    destination: PLOVDIV,
+    stops: [],
+    gateIds: ['gradina'],
+    vehicleClass: 'car',
+  });
+  await ask('fuel stop near Sofia');
+  await screen.findByText('Town');
+  act(() => startDrive(route));
+
+  await tap('Add to route');
+
+  await waitFor(() =>
+    expect(activeDrive()?.course.route.stops).toMatchObject([
+      { label: 'Sofia' },
+    ]),
+  );
 });
 
 test('without a route, "Add to route" starts one', async () => {
@@ -205,6 +230,7 @@ test("a driver's count is on the server, and their thread leaves the phone with 
   await tap('Back');
   await tap('Profile');
   await tap('Sign out');
+  await tap('Yes, sign out');
 
   await waitFor(() => expect(useThread.getState().exchanges).toEqual([]));
 });

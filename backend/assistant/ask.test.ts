@@ -1,38 +1,18 @@
-import type { AssistantRequest } from '@kervan/domain/assistant/calls';
-import { decodeLine } from '@kervan/domain/routes/line';
-import type { Amenity } from '@kervan/domain/routes/requests';
-import { placeOf } from '@kervan/domain/routes/stops';
 import { HOUR } from '@kervan/domain/time/units';
+import { routeAhead } from '@kervan/domain/assistant/routeAhead';
 import { estimateWait } from '@kervan/domain/waits/estimate';
-import { questionOf } from '../../dev/testing/assistant';
 import {
-  placeCalled,
-  places,
-  routeBetween,
-  routing,
-  tripRequest,
-} from '../../dev/testing/roads';
-import { scratchDb } from '../../dev/testing/server';
+  answerTo,
+  NEAR_PLOVDIV,
+  NOW,
+  NOW_ISO,
+  sources,
+  withRoute,
+} from '../../dev/testing/answers';
+import { routeBetween, routing } from '../../dev/testing/roads';
 import { sensor } from '../../dev/waits/observations';
 import { quoteTrip } from '../../scripts/quote/quoteTrip';
 import { loadTariffs, savePrices } from '../costs/store';
-import { indexByPosition } from '../places/nearby';
-import { ask } from './ask';
-import type { Sources } from './inquiry';
-
-const NOW_ISO = '2027-07-14T12:00:00+02:00';
-const NOW = Date.parse(NOW_ISO);
-const NEAR_PLOVDIV = { lat: 42.2012, lng: 24.7034 };
-
-let sources: Sources;
-beforeEach(() => {
-  sources = { db: scratchDb(), places, routing };
-});
-
-async function answerTo(text: string, changes?: Partial<AssistantRequest>) {
-  const reply = await ask(sources, null, questionOf(text, changes), NOW);
-  return 'answer' in reply ? reply.answer : reply;
-}
 
 async function measure(
   gateId: string,
@@ -47,20 +27,6 @@ async function measure(
     .doc(`estimates/${gateId}`)
     .set({ gateId, waits: Object.fromEntries(waits) });
 }
-
-function importAmenities(amenities: Amenity[]) {
-  const near = indexByPosition(amenities);
-  sources.places = {
-    ...places,
-    amenitiesNear: async (kind, point, km) =>
-      near(point, km).filter(one => one.kind === kind),
-  };
-}
-
-const withRoute = async (from: string, to: string) => ({
-  hasRoute: true,
-  route: await tripRequest(from, to),
-});
 
 describe('waits', () => {
   test.each([
@@ -147,6 +113,31 @@ describe('routes', () => {
     },
   );
 
+  test('the gate to take can be another than the route is fixed to', async () => {
+    expect(
+      await answerTo(
+        'Which gate?',
+        await withRoute('Sofia', 'İstanbul', ['derekoy']),
+      ),
+    ).toMatchObject({
+      advice: { best: { visits: [{ gate: { id: 'kapikule' } }] } },
+    });
+  });
+
+  test('a drive goes on from a town on the same side of the gate', async () => {
+    const route = await routeBetween('Sofia', 'İstanbul');
+    const gateKm = route.gates[0]!.atKm;
+
+    expect(routeAhead(route, gateKm - 2)).toMatchObject({
+      origin: { label: 'Svilengrad' },
+      gateIds: ['kapikule'],
+    });
+    expect(routeAhead(route, gateKm + 5)).toMatchObject({
+      origin: { label: 'Edirne' },
+      gateIds: [],
+    });
+  });
+
   test('a route via a country passes through it, and keeps its gates for the planner', async () => {
     expect(await answerTo('Wien to Sofia via Croatia')).toMatchObject({
       trip: { gateIds: ['batrovci', 'gradina'] },
@@ -217,63 +208,6 @@ describe('costs', () => {
     ).toMatchObject({
       tariffs: [{ country: 'RS' }, { country: 'BG' }, { country: 'TR' }],
     });
-  });
-});
-
-describe('stops', () => {
-  test('without imported roads, the card is a town and says so', async () => {
-    expect(await answerTo('fuel stop near Sofia')).toMatchObject({
-      stops: [{ is: 'town', place: placeOf(await placeCalled('Sofia')) }],
-    });
-  });
-
-  test('imported stations are named, the nearest first', async () => {
-    importAmenities([
-      { kind: 'fuel', name: null, lat: 42.75, lng: 23.4 },
-      { kind: 'fuel', name: 'Test station', lat: 42.7, lng: 23.33 },
-      { kind: 'pharmacy', name: 'Test pharmacy', lat: 42.7, lng: 23.32 },
-    ]);
-
-    expect(await answerTo('fuel stop near Sofia')).toMatchObject({
-      stops: [
-        { is: 'named', place: { label: 'Test station' } },
-        { is: 'unnamed' },
-      ],
-    });
-  });
-
-  test('along a route, only a station beside the road is offered', async () => {
-    const [roadside] = decodeLine(
-      (await routeBetween('Sofia', 'Edirne')).polyline,
-    ).filter(({ lng }) => lng > 24.5);
-    importAmenities([
-      { kind: 'fuel', name: 'Far off', lat: 41.9, lng: 24.7 },
-      { kind: 'fuel', name: 'Roadside', ...roadside! },
-    ]);
-
-    expect(
-      await answerTo(
-        'Fuel along the route',
-        await withRoute('Sofia', 'Edirne'),
-      ),
-    ).toMatchObject({
-      stops: [{ place: { label: 'Roadside' }, country: 'BG' }],
-    });
-  });
-
-  test('the towns along a route leave out its two ends', async () => {
-    const answer = JSON.stringify(
-      await answerTo('Rest stop between Sofia and Edirne'),
-    );
-
-    expect(answer).toMatch('Plovdiv');
-    expect(answer).not.toMatch(/Sofia|Edirne/);
-  });
-
-  test('near me, the nearest town of some size comes first', async () => {
-    expect(
-      await answerTo('Pharmacy near me', { position: NEAR_PLOVDIV }),
-    ).toHaveProperty('stops.0.place.label', 'Plovdiv');
   });
 });
 

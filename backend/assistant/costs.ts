@@ -11,12 +11,13 @@ import type { Journey } from '@kervan/domain/routes/journey';
 import { failure } from '../routing/locate';
 import { askBack, type Inquiry } from './inquiry';
 import {
-  answeredTrip,
   departureOf,
+  fixedTo,
   gateConditions,
   journeyFor,
   NoRoute,
   tripOf,
+  withoutPosition,
 } from './routes';
 import { readTariffs } from './stored';
 import { advisedOutline, townAtPosition } from './surroundings';
@@ -63,7 +64,7 @@ export async function answerTripCost(
   const vignettes = lines.filter(({ kind }) => kind === 'vignette');
   return {
     kind: 'tripCost',
-    trip: answeredTrip(trip, asked, itineraries.out.route),
+    trip: withoutPosition(fixedTo(itineraries.out.route, trip), asked),
     vehicle,
     bothWays,
     vignettesFor: [...new Set(vignettes.flatMap(line => line.country ?? []))],

@@ -108,32 +108,37 @@ export function departureOf(journey: Journey, when: When, now: number) {
   return start ? instantFor(when, start.country, now) : null;
 }
 
-/** The planner knows no "via Croatia", so such a trip opens there with its gates set. */
-export function answeredTrip(
-  trip: Trip,
-  asked: AskedTrip,
-  { visits }: ScoredOption,
-): AnsweredTrip {
-  if (asked === 'route') {
-    return trip;
-  }
-  const taken = visits.slice(0, MAX_REQUIRED_GATES).map(({ gate }) => gate.id);
-  return {
-    ...trip,
-    origin: asked.origin === 'me' ? null : trip.origin,
-    gateIds: asked.viaCountries.length > 0 ? taken : trip.gateIds,
-  };
+export function withoutPosition(trip: Trip, asked: AskedTrip): AnsweredTrip {
+  return asked !== 'route' && asked.origin === 'me'
+    ? { ...trip, origin: null }
+    : trip;
+}
+
+/** So that the planner opens this way, and not the one that it would advise. */
+export function fixedTo({ visits }: ScoredOption, trip: Trip): Trip {
+  const gateIds = visits
+    .slice(0, MAX_REQUIRED_GATES)
+    .map(({ gate }) => gate.id);
+  return { ...trip, gateIds };
 }
 
 export async function answerRoute(
-  { trip: asked, when }: QuestionOn<'route'>,
+  { trip: asked, when, anyGate }: QuestionOn<'route'>,
   inquiry: Inquiry,
 ): Promise<Answer> {
-  const { trip, departAt, advice } = await advise(asked, when, inquiry);
+  const route =
+    inquiry.route && anyGate
+      ? { ...inquiry.route, gateIds: [] }
+      : inquiry.route;
+  const { trip, departAt, advice } = await advise(asked, when, {
+    ...inquiry,
+    route,
+  });
   const { best, reason, mayBeQuicker, lookAgainAt } = advice;
+  const viaCountry = asked !== 'route' && asked.viaCountries.length > 0;
   return {
     kind: 'route',
-    trip: answeredTrip(trip, asked, best),
+    trip: withoutPosition(viaCountry ? fixedTo(best, trip) : trip, asked),
     departAt,
     advice: { best, reason, mayBeQuicker, lookAgainAt },
   };

@@ -37,7 +37,8 @@ export type Question =
   | { topic: 'help' }
   | { topic: 'unclear'; missing: Missing }
   | { topic: 'waits'; gates: AskedGates; heading: Heading; when: When }
-  | { topic: 'route'; trip: AskedTrip; when: When }
+  /** `anyGate` sets aside the gates that the open route is fixed to. */
+  | { topic: 'route'; trip: AskedTrip; when: When; anyGate: boolean }
   | { topic: 'tripCost'; trip: AskedTrip; when: When; bothWays: boolean }
   | { topic: 'stops'; amenity: AmenityKind; where: Whereabouts }
   | { topic: 'weather'; where: Whereabouts; when: When }

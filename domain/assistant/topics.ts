@@ -41,10 +41,11 @@ function namesOnlyCountries(asking: Asking): boolean {
 }
 
 function route(asking: Asking): Question {
+  const anyGate = says(asking, 'which');
   const found = tripIn(asking);
   return 'missing' in found
     ? unclear(found.missing)
-    : timed(asking, when => ({ topic: 'route', ...found, when }));
+    : timed(asking, when => ({ topic: 'route', ...found, when, anyGate }));
 }
 
 function tripCost(asking: Asking): Question {

@@ -98,10 +98,10 @@ export function Thread(props: Props) {
   // To the newest question, and not to the end, so that a long answer is read from its top.
   const scrollView = useRef<ScrollView>(null);
   const [newestLayout, setNewestLayout] = useState<LayoutRectangle>();
-  useEffect(
-    () => scrollView.current?.scrollTo({ y: newestLayout?.y }),
-    [newestLayout],
-  );
+  useEffect(() => {
+    const top = newestLayout?.y ?? 0;
+    scrollView.current?.scrollTo({ y: Math.max(0, top - space.sm) });
+  }, [newestLayout]);
 
   return (
     <ScrollView

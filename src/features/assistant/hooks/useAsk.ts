@@ -4,6 +4,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import type { Trip } from '@kervan/domain/assistant/answer';
+import { routeAhead } from '@kervan/domain/assistant/routeAhead';
 import { MAX_REQUIRED_GATES } from '@kervan/domain/routes/requests';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useWords } from '../../../shared/hooks/useWords';
@@ -11,6 +12,7 @@ import { locate } from '../../../shared/services/locate';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { logFailure } from '../../../shared/utils/log';
 import { addExchange, installId, useThread } from '../../../store/assistant';
+import { activeDrive } from '../../../store/drive';
 import { usePlanner } from '../../../store/planner';
 import { useSession } from '../../../store/session';
 import { useSettings } from '../../../store/settings';
@@ -26,16 +28,18 @@ export interface Asked {
   spoken?: boolean;
 }
 
-function openRoute(): Trip | null {
+function plannedRoute(): Trip | null {
   const { origin, destination, stops, gateIds } = usePlanner.getState();
+  return origin && destination && { origin, destination, stops, gateIds };
+}
+
+function openRoute(): Trip | null {
+  const drive = activeDrive();
+  const trip = drive
+    ? routeAhead(drive.course.route, drive.session.progress.atKm)
+    : plannedRoute();
   return (
-    origin &&
-    destination && {
-      origin,
-      destination,
-      stops,
-      gateIds: gateIds.slice(0, MAX_REQUIRED_GATES),
-    }
+    trip && { ...trip, gateIds: trip.gateIds.slice(0, MAX_REQUIRED_GATES) }
   );
 }
 

@@ -1,9 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import type { AnswerOf, StopCard } from '@kervan/domain/assistant/answer';
 import type { Place } from '@kervan/domain/geo';
-import { MAX_STOPS } from '@kervan/domain/routes/requests';
-import { isSamePlace } from '@kervan/domain/routes/stops';
 import { Button } from '../../../../shared/components/Button';
 import { RowsCard } from '../../../../shared/components/Card';
 import { CountryOval } from '../../../../shared/components/CountryOval';
@@ -11,50 +8,34 @@ import { Column, Row } from '../../../../shared/components/Layout';
 import { Text } from '../../../../shared/components/Text';
 import { space } from '../../../../shared/constants/theme';
 import { useWords } from '../../../../shared/hooks/useWords';
-import {
-  addPlannerStop,
-  changePlanner,
-  usePlanner,
-} from '../../../../store/planner';
-import { showToast } from '../../../../store/toast';
+import { RoutingNotice } from '../../../routes/components/RoutingNotice';
+import { useAddStop } from '../../hooks/useAddStop';
 import { stopDistance, stopName, stopsTitle } from '../../utils/answerWords';
 
 function AddToRoute({ place }: { place: Place }) {
   const { t } = useWords();
-  const navigation = useNavigation();
-  const { origin, destination, stops } = usePlanner();
-  const onRoute = [origin, ...stops, destination].some(
-    other => other && isSamePlace(other, place),
-  );
-  const showMap = () =>
-    navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
-
-  function add() {
-    if (!destination) {
-      changePlanner({ destination: place });
-    } else if (addPlannerStop(place) === 'tooMany') {
-      showToast(t('routes.stopRefused.tooMany', { most: MAX_STOPS }));
-    }
-    // A route that has only just begun is finished in the planner.
-    if (!origin || !destination) {
-      showMap();
-    }
+  const { isOnRoute, add, showRoute, adding, error } = useAddStop(place);
+  if (isOnRoute) {
+    return (
+      <Button
+        kind="quiet"
+        icon="check"
+        label={t('assistant.stop.added')}
+        onPress={showRoute}
+      />
+    );
   }
-
-  return onRoute ? (
-    <Button
-      kind="quiet"
-      icon="check"
-      label={t('assistant.stop.added')}
-      onPress={showMap}
-    />
-  ) : (
-    <Button
-      kind="secondary"
-      icon="plus"
-      label={t('assistant.stop.add')}
-      onPress={add}
-    />
+  return (
+    <>
+      <RoutingNotice error={error} />
+      <Button
+        kind="secondary"
+        icon="plus"
+        label={t('assistant.stop.add')}
+        busy={adding}
+        onPress={add}
+      />
+    </>
   );
 }
 

@@ -13,7 +13,7 @@ import { useNow } from '../../../../shared/hooks/useNow';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { useSettings } from '../../../../store/settings';
 import { WaitFigure } from '../../../borders/components/WaitFigure';
-import { directionText } from '../../../borders/utils/waitWords';
+import { directionText, rangeText } from '../../../borders/utils/waitWords';
 import { leastBusyWords, waitWords } from '../../utils/answerWords';
 
 interface RowProps {
@@ -28,17 +28,17 @@ function GateWaitRow({ wait, lane, alone }: RowProps) {
   const navigation = useNavigation();
   const { gate, direction, estimate, obstacle } = wait;
   const { figure, grounds } = waitWords(wait, lane, useNow(), words);
-  const shownFigure =
-    estimate && !obstacle ? (
-      <WaitFigure estimate={estimate} large={alone} />
-    ) : (
-      <Text
-        variant={alone ? 'headlineSmall' : 'bodyMedium'}
-        tone={obstacle ? 'bad' : undefined}
-      >
-        {figure}
-      </Text>
-    );
+  const live = obstacle ? null : estimate;
+  const shownFigure = live ? (
+    <WaitFigure estimate={live} large={alone} />
+  ) : (
+    <Text
+      variant={alone ? 'headlineSmall' : 'bodyMedium'}
+      tone={obstacle ? 'bad' : undefined}
+    >
+      {figure}
+    </Text>
+  );
 
   function openGate() {
     useSettings.setState({ direction });
@@ -54,6 +54,11 @@ function GateWaitRow({ wait, lane, alone }: RowProps) {
             {!alone && shownFigure}
           </Row>
           {alone && shownFigure}
+          {alone && live && (
+            <Text>
+              {t('assistant.likelyWait', { range: rangeText(words, live) })}
+            </Text>
+          )}
           <Text variant="bodySmall" tone="neutral">
             {t(`vehicleClass.${lane}`)} ·{' '}
             {directionText(words, gate, direction)}
@@ -61,6 +66,11 @@ function GateWaitRow({ wait, lane, alone }: RowProps) {
           {grounds !== null && (
             <Text variant="bodySmall" tone="neutral">
               {grounds}
+            </Text>
+          )}
+          {live?.confidence === 'low' && (
+            <Text variant="bodySmall" tone="warn">
+              {t('borders.confidence.low')}
             </Text>
           )}
           {gate.passportLimited && (

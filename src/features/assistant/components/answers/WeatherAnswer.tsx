@@ -1,6 +1,7 @@
 import { min } from 'd3-array';
 import type { AnswerOf } from '@kervan/domain/assistant/answer';
 import { Card } from '../../../../shared/components/Card';
+import { Row } from '../../../../shared/components/Layout';
 import { Text } from '../../../../shared/components/Text';
 import { useNow } from '../../../../shared/hooks/useNow';
 import { useWords } from '../../../../shared/hooks/useWords';
@@ -14,13 +15,15 @@ export function WeatherAnswer({ answer }: { answer: AnswerOf<'weather'> }) {
   );
   return (
     <Card>
-      {answer.places.map(({ weather, ...town }, index) => (
-        <WeatherChip
-          key={index}
-          point={{ ...weather, ...town }}
-          weather={weather}
-        />
-      ))}
+      <Row wrap>
+        {answer.places.map(({ weather, ...town }, index) => (
+          <WeatherChip
+            key={index}
+            point={{ ...weather, ...town }}
+            weather={weather}
+          />
+        ))}
+      </Row>
       <Text variant="bodySmall" tone="neutral">
         {issuedAt === undefined
           ? t('assistant.noForecast')
