@@ -8,7 +8,7 @@ import {
   NOW_ISO,
   sources,
   withRoute,
-} from '../../dev/testing/answers';
+} from '../../__tests__/support/answers';
 import { routeBetween, routing } from '../../dev/testing/roads';
 import { sensor } from '../../dev/waits/observations';
 import { quoteTrip } from '../../scripts/quote/quoteTrip';
@@ -81,6 +81,13 @@ describe('waits', () => {
 
     expect(await answerTo('Which gate should I take?')).toMatchObject({
       leastBusy: { gateId: 'hamzabeyli', savesMinutes: 30 },
+    });
+  });
+
+  test('a border without gates does not get those of another', async () => {
+    expect(await answerTo('Avusturya Macaristan sınırı')).toMatchObject({
+      kind: 'askBack',
+      missing: 'gate',
     });
   });
 

@@ -6,7 +6,7 @@ import {
   NEAR_PLOVDIV,
   sources,
   withRoute,
-} from '../../dev/testing/answers';
+} from '../../__tests__/support/answers';
 import { placeCalled, places, routeBetween } from '../../dev/testing/roads';
 import { indexByPosition } from '../places/nearby';
 

@@ -1,10 +1,11 @@
 // Real stations, rest areas and pharmacies where imported roads supply them.
 // Elsewhere a town stands in, and its card says so.
-import { groups, pairs } from 'd3-array';
+import { pairs, range } from 'd3-array';
 import type { Answer, StopCard } from '@kervan/domain/assistant/answer';
 import type { QuestionOn } from '@kervan/domain/assistant/question';
 import type { Country } from '@kervan/domain/countries';
 import { kmBetween, type Point } from '@kervan/domain/geo';
+import { pointAlong } from '@kervan/domain/geometry';
 import { decodeLine } from '@kervan/domain/routes/line';
 import type { Amenity, AmenityKind } from '@kervan/domain/routes/requests';
 import type { RouteOutline, Town } from '@kervan/domain/routes/route';
@@ -62,16 +63,18 @@ async function stopsNear(
     .map(town => townCard(town, kmBetween(point, town)));
 }
 
-/** At most one point of the line in each kilometre. */
+/** A point of the line at every whole kilometre. */
 function milestonesOf({ polyline }: RouteOutline) {
-  let km = 0;
-  const points = pairs(decodeLine(polyline), (from, to) => {
-    km += kmBetween(from, to);
-    return { ...to, km };
+  let reachedKm = 0;
+  return pairs(decodeLine(polyline)).flatMap(([from, to]) => {
+    const startKm = reachedKm;
+    const length = kmBetween(from, to);
+    reachedKm += length;
+    return range(Math.ceil(startKm), reachedKm).map(km => ({
+      ...pointAlong({ from, to }, (km - startKm) / length),
+      km,
+    }));
   });
-  return groups(points, point => Math.floor(point.km)).flatMap(([, within]) =>
-    within.slice(0, 1),
-  );
 }
 
 async function stopsAlong(

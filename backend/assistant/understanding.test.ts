@@ -21,10 +21,14 @@ test.each([
   expect(await gistOf(text)).toBe(gist);
 });
 
-test('an unknown place is not answered with the open route', async () => {
-  expect(await gistOf('fuel near Xyzzyville', { hasRoute: true })).toBe(
-    'which place?',
-  );
+test.each([
+  ['fuel near Xyzzyville', 'which place?'],
+  ['saraybosnada benzinlik', 'which place?'],
+  ['weather London', 'which place?'],
+  ['Köln to İstanbul via Sarajevo, how far?', 'which trip?'],
+  ['Tolls in Albania', 'help'],
+])('"%s" does not get the figures of another place', async (text, gist) => {
+  expect(await gistOf(text, { hasRoute: true })).toBe(gist);
 });
 
 test.each([

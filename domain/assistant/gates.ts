@@ -21,12 +21,17 @@ function mainOnes(gates: Gate[]): Gate[] {
   return sort(main, borderOf);
 }
 
-/** Between the countries, if they are neighbours; otherwise at any of their borders. */
+/** At any border of one country, between two, or else Türkiye's if that is one of them. */
 export function gatesOfCountries(gates: Gate[], countries: Country[]): Gate[] {
   const sidesNamed = ({ countryA, countryB }: Gate) =>
     countries.filter(country => [countryA, countryB].includes(country)).length;
   const between = gates.filter(gate => sidesNamed(gate) === 2);
-  return mainOnes(between.length > 0 ? between : gates.filter(sidesNamed));
+  if (countries.length === 1) {
+    return mainOnes(gates.filter(sidesNamed));
+  }
+  return between.length === 0 && countries.includes('TR')
+    ? gatesOfCountries(gates, ['TR'])
+    : mainOnes(between);
 }
 
 /** Those of the border that is nearest to any of the points. */

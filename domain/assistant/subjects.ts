@@ -66,6 +66,10 @@ export function tripIn(asking: Asking): OrMissing<{ trip: AskedTrip }> {
   if (!origin) {
     return { missing: 'origin' };
   }
+  // A way through an unknown place must not get the figures of the direct one.
+  if (asking.lacksPlace && says(asking, 'via', 'viaThere')) {
+    return { missing: 'trip' };
+  }
   const between = placeNames(asking).filter(
     name => name !== from && name !== to,
   );

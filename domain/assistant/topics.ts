@@ -94,7 +94,8 @@ function waits(asking: Asking): Question {
 }
 
 const aboutSomethingElse: Rule = asking =>
-  says(asking, 'otherSubject') || asking.names.length > MOST_NAMES
+  says(asking, 'otherSubject', 'otherCountry') ||
+  asking.names.length > MOST_NAMES
     ? HELP
     : null;
 
@@ -109,7 +110,8 @@ const aboutWeather: Rule = asking => {
   if (!says(asking, 'weather') || says(asking, 'price', 'duration', 'wait')) {
     return null;
   }
-  const where = whereaboutsIn(asking);
+  // In "weather London" nothing marks the unknown word as a place.
+  const where = whereaboutsIn({ ...asking, lacksPlace: !asking.fullyRead });
   return 'missing' in where
     ? unclear(where.missing)
     : timed(asking, when => ({ topic: 'weather', where, when }));

@@ -35,6 +35,7 @@ const LONGEST_NAME = 3;
 /** With more unknown words than this, they are hardly all misspelt names. */
 const MOST_TYPOS = 2;
 const TRIP_CUES: Cue[] = ['route', 'trip', 'duration', 'price'];
+const LOCATIVE = /...[dt][ae]$/;
 const ROLES: Role[] = ['from', 'to', 'via', 'at'];
 
 /** Some neighbouring words. Without a name, it is one word that is not known. */
@@ -59,7 +60,10 @@ function standsLikeAPlace(words: CuedWord[], { start, end }: Span): boolean {
   const after = words[end]?.cues.includes('nearest')
     ? null
     : roleAfter(words, end);
-  return Boolean(words[start]?.ending ?? roleBefore(words, start) ?? after);
+  return (
+    Boolean(words[start]?.ending ?? roleBefore(words, start) ?? after) ||
+    LOCATIVE.test(words[start]?.key ?? '')
+  );
 }
 
 function withRole(words: CuedWord[], span: Span): Span {

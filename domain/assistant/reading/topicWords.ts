@@ -76,4 +76,10 @@ export const TOPIC_WORDS = {
     motel*, flight*, fly, flying, plane, train, ferry, ferries, fine, fines, penalty, visa, insurance, speed*,
     tax, cigarette*, alcohol, exchange, motorbike*, motorcycle*, repair*, rental, without, avoid*, balance,
     passport, duty free, shop*, police, hospital, bus station, radio, walk*, bike`,
+  /** Countries that Kervan does not cover. Some are also a town's name in another language. */
+  otherCountry: `
+    arnavutlu*, bosna*, karadağ-, kosova-, gürcistan-, iran-, irak-, suriye-, azerbaycan-, ukrayna-, moldova-,
+    ingiltere-, ispanya-, isveç-, norveç-,
+    albanien, bosnien, georgien, syrien, moldau, spanien, schweden, norwegen, liechtenstein,
+    albania, bosnia, montenegro, kosovo, georgia, iraq, syria, ukraine, england, uk, spain, sweden, norway`,
 };

@@ -2,9 +2,9 @@
 import type { AssistantRequest } from '@kervan/domain/assistant/calls';
 import { ask } from '../../backend/assistant/ask';
 import type { Sources } from '../../backend/assistant/inquiry';
-import { questionOf } from './assistant';
-import { places, routing, tripRequest } from './roads';
-import { scratchDb } from './server';
+import { questionOf } from '../../dev/testing/assistant';
+import { places, routing, tripRequest } from '../../dev/testing/roads';
+import { scratchDb } from '../../dev/testing/server';
 
 export const NOW_ISO = '2027-07-14T12:00:00+02:00';
 export const NOW = Date.parse(NOW_ISO);
