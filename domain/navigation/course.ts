@@ -38,10 +38,11 @@ function pointsOf({ polyline, steps }: Route): CoursePoint[] {
     const part = line.slice(step.pointIndex, next.pointIndex + 1);
     const reached = cumsum(pairs(part, kmBetween));
     const length = reached[reached.length - 1] || 1;
-    return part.slice(1).map((point, index) => ({
-      ...point,
-      ...markAlong(step, next, (reached[index] ?? 0) / length),
-    }));
+    return part.slice(1).map(({ lat, lng }, index) => {
+      const fraction = (reached[index] ?? 0) / length;
+      const { atKm, atMin } = markAlong(step, next, fraction);
+      return { lat, lng, atKm, atMin };
+    });
   });
   return start.concat(onward);
 }
