@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { Vehicle } from '@kervan/domain/vehicle';
 import { Dialog } from '../../../../shared/components/Dialog';
 import { FieldButton } from '../../../../shared/components/FieldButton';
+import { HeldInDialog } from '../../../../shared/components/HeldInDialog';
 import { VEHICLE_ICONS } from '../../../../shared/constants/vehicleIcons';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { VehicleEditor } from '../../../account/components/VehicleEditor';
@@ -26,7 +27,11 @@ export function VehicleField({ vehicle, onChange }: Props) {
       />
       {editing && (
         <Dialog title={label} onDismiss={() => setEditing(false)}>
-          <VehicleEditor vehicle={vehicle} onChange={onChange} />
+          <HeldInDialog initial={vehicle} onChange={onChange}>
+            {(held, change) => (
+              <VehicleEditor vehicle={held} onChange={change} />
+            )}
+          </HeldInDialog>
         </Dialog>
       )}
     </>

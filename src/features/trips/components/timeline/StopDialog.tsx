@@ -2,6 +2,7 @@ import { reorderItems } from 'react-native-reorderable-list';
 import { MAX_NIGHTS, type Stop } from '@kervan/domain/trips/plan';
 import { Button } from '../../../../shared/components/Button';
 import { Dialog } from '../../../../shared/components/Dialog';
+import { HeldInDialog } from '../../../../shared/components/HeldInDialog';
 import { IconButton } from '../../../../shared/components/IconButton';
 import { Column, Row } from '../../../../shared/components/Layout';
 import { useWords } from '../../../../shared/hooks/useWords';
@@ -50,12 +51,19 @@ export function StopDialog({ stops, index, onChange, onDismiss }: Props) {
           onChange={morningHour => change({ morningHour })}
         />
       </Column>
-      <AmountField
-        label={t('trips.stop.price')}
-        hint={t('trips.stop.priceHint')}
-        value={stop.nightEur}
+      <HeldInDialog
+        initial={stop.nightEur}
         onChange={nightEur => change({ nightEur })}
-      />
+      >
+        {(eur, setEur) => (
+          <AmountField
+            label={t('trips.stop.price')}
+            hint={t('trips.stop.priceHint')}
+            value={eur}
+            onChange={setEur}
+          />
+        )}
+      </HeldInDialog>
       <Row>
         <Button
           kind="danger"
