@@ -12,6 +12,7 @@ import type { RouteOutline, Town } from '@kervan/domain/routes/route';
 import { isSamePlace, placeOf } from '@kervan/domain/routes/stops';
 import type { Places } from '../places/places';
 import { positionOf, type Inquiry } from './inquiry';
+import { NoRoute } from './routes';
 import { advisedOutline, aFewOf, NEARBY_KM } from './surroundings';
 
 const MOST_NEARBY = 3;
@@ -124,6 +125,17 @@ export async function answerStops(
     { kind: 'now' },
     inquiry,
   );
-  const stops = await stopsAlong(outline, where.countries, amenity, places);
+  // An outline's line can be kilometres from the road.
+  const full = await inquiry.routing.planRoute({
+    origin: outline.origin,
+    destination: outline.destination,
+    stops: outline.stops.map(placeOf),
+    vehicleClass: outline.vehicleClass,
+    gateIds: outline.gates.map(({ gateId }) => gateId),
+  });
+  if (!full.ok) {
+    throw new NoRoute(full);
+  }
+  const stops = await stopsAlong(full.route, where.countries, amenity, places);
   return { kind: 'stops', amenity, where: 'route', stops };
 }
