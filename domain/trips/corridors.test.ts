@@ -71,6 +71,24 @@ test('a cheaper corridor is advised only to a plan that does not take it', () =>
   expect(cheaperCorridor(corridorsOf(plan))).toBeNull();
 });
 
+test('a corridor that is cheaper still, but hours longer, does not crowd out the advice', () => {
+  const choices = corridorsOf(
+    changeWay(plan, 'out', { gateIds: ['batrovci'] }),
+  );
+  const byHungary = choices[0]!;
+  const route = {
+    ...byHungary.route,
+    totalMin: byHungary.route.totalMin + 300,
+  };
+
+  expect(
+    cheaperCorridor([
+      { ...byHungary, via: ['RO'], totalEur: 1, route },
+      ...choices,
+    ]),
+  ).toMatchObject({ via: ['HU'] });
+});
+
 describe('when the Hungarian gates turn slow, Horgoš most of all', () => {
   const waits: Record<string, number> = {
     horgos: 400,

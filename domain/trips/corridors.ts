@@ -1,5 +1,5 @@
 // One way of a plan by each corridor, priced as it would be after switching.
-import { least } from 'd3-array';
+import { greatest, least } from 'd3-array';
 import { addUp } from '../costs/money';
 import type { Way } from '../costs/trip';
 import type { Country } from '../countries';
@@ -27,7 +27,8 @@ export interface CorridorChoice {
   complete: boolean;
   current: boolean;
   quickest: boolean;
-  /** Never one that lacks a price of its roads. A night costs the same on all. */
+  /** Only such totals can be compared. A night costs the same on every corridor. */
+  roadsPriced: boolean;
   cheapest: boolean;
 }
 
@@ -89,10 +90,10 @@ export function compareCorridors(
   });
   const quickest = least(choices, ({ route }) => route.totalMin);
   const cheapest = least(choices, ({ totalEur }) => totalEur);
-  return choices.map(({ roadsPriced, ...choice }) => ({
+  return choices.map(choice => ({
     ...choice,
-    quickest: choice.route === quickest?.route,
-    cheapest: choice.route === cheapest?.route && roadsPriced,
+    quickest: choice === quickest,
+    cheapest: choice === cheapest && choice.roadsPriced,
   }));
 }
 
@@ -104,21 +105,27 @@ export interface CheaperCorridor extends Pick<
   longerMin: number;
 }
 
-/** The cheapest corridor, if it saves enough for the time that it adds. */
+/** The corridor that saves most without adding much time, if that is worth telling. */
 export function cheaperCorridor(
   choices: CorridorChoice[],
 ): CheaperCorridor | null {
   const current = choices.find(choice => choice.current);
-  const cheapest = choices.find(choice => choice.cheapest);
-  if (!current || !cheapest) {
+  if (!current) {
     return null;
   }
-  const savedEur = addUp([current.totalEur, -cheapest.totalEur]);
-  const longerMin = cheapest.route.totalMin - current.route.totalMin;
-  const via = cheapest.via.filter(country => !current.via.includes(country));
-  return savedEur >= WORTH_SAVING_EUR &&
-    longerMin <= LONGEST_DETOUR_MIN &&
-    via.length > 0
-    ? { via, steering: cheapest.steering, savedEur, longerMin }
-    : null;
+  const worthwhile = choices
+    .filter(({ roadsPriced }) => roadsPriced)
+    .map(({ via, steering, totalEur, route }) => ({
+      via: via.filter(country => !current.via.includes(country)),
+      steering,
+      savedEur: addUp([current.totalEur, -totalEur]),
+      longerMin: route.totalMin - current.route.totalMin,
+    }))
+    .filter(
+      ({ via, savedEur, longerMin }) =>
+        via.length > 0 &&
+        savedEur >= WORTH_SAVING_EUR &&
+        longerMin <= LONGEST_DETOUR_MIN,
+    );
+  return greatest(worthwhile, ({ savedEur }) => savedEur) ?? null;
 }
