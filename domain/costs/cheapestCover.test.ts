@@ -93,7 +93,7 @@ test('the chosen vignettes are on sale, cover every hour, and cost what a brute-
     fc.property(anyProducts, anyStays, (products, stays) => {
       const chosen = cheapestCover(
         COUNTRY,
-        products,
+        () => products,
         stays.map(({ from, to }) => ({ from: instant(from), to: instant(to) })),
         MONDAY_5_JULY,
       );
@@ -121,7 +121,7 @@ test('at the same price, one long vignette is preferred to two short ones', () =
 
   const chosen = cheapestCover(
     COUNTRY,
-    [day, week].map(one => ({ ...one, noticeDays: 0 })),
+    () => [day, week].map(one => ({ ...one, noticeDays: 0 })),
     [{ from: MONDAY_5_JULY, to: MONDAY_5_JULY + 2 * DAY }],
     MONDAY_5_JULY,
   );

@@ -9,7 +9,7 @@ import { toCents } from './money';
 import type { VignetteProduct } from './tariff';
 import { expiryOf, startOf, type Period } from './validity';
 
-export interface ChosenVignette extends Period {
+interface ChosenVignette extends Period {
   product: VignetteProduct;
 }
 
@@ -30,15 +30,11 @@ function isBetter(cover: Cover, other: Cover | null): boolean {
 /** Null when the products that can be had in time leave a gap. */
 export function cheapestCover(
   country: Country,
-  products: VignetteProduct[],
+  productsFor: (neededAt: number) => VignetteProduct[],
   stays: Period[],
   boughtAt: number,
 ): ChosenVignette[] | null {
   const inOrder = [...stays].sort((a, b) => a.from - b.from);
-  const offers = products.map(product => ({
-    product,
-    earliest: startOfLocalDay(country, boughtAt, product.noticeDays),
-  }));
   const known = new Map<number, Cover | null>();
 
   function coverAfter(coveredTo: number): Cover | null {
@@ -55,7 +51,8 @@ export function cheapestCover(
 
   function coverFrom(neededAt: number): Cover | null {
     let best: Cover | null = null;
-    for (const { product, earliest } of offers) {
+    for (const product of productsFor(neededAt)) {
+      const earliest = startOfLocalDay(country, boughtAt, product.noticeDays);
       const cents = toCents(product.amount);
       if (neededAt < earliest || (best && cents > best.cents)) {
         continue;

@@ -1,3 +1,4 @@
+import { bundledTariffs } from '../../backend/costs/catalogue';
 import { across, costOf, linesOf } from '../../dev/testing/costs';
 
 const vignettesOf = (...trip: Parameters<typeof costOf>) =>
@@ -79,6 +80,23 @@ test.each([
     ]);
   },
 );
+
+test('a price list that begins during the trip applies to the way back', () => {
+  const hungary = bundledTariffs.HU!;
+  const old = hungary.vignettes[0]!;
+  const products = old.products.map(one => ({
+    ...one,
+    amount: one.amount + 80,
+  }));
+  const vignettes = [old, { ...old, date: '2027-01-01', products }];
+
+  const lines = vignettesOf(
+    [byDay('HU', '2026-12-19'), byDay('HU', '2027-01-24')],
+    { tariffs: { HU: { ...hungary, vignettes } } },
+  );
+
+  expect(lines.map(line => line.local?.amount)).toEqual([5550, 5630]);
+});
 
 describe('a month in Austria', () => {
   const month = across(

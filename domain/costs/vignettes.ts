@@ -89,20 +89,24 @@ function linesIn(
   const { country } = tariff;
   const { vehicleClass } = vehicle;
   const firstEntry = Math.min(...stays.map(stay => stay.from));
-  const list = vignetteListFor(tariff, vehicle, firstEntry);
-  if (!list) {
+  const firstList = vignetteListFor(tariff, vehicle, firstEntry);
+  if (!firstList) {
     return [];
   }
+  // Prices can change between the way out and the way back, as at New Year.
+  const listAt = (at: number) =>
+    vignetteListFor(tariff, vehicle, at) ?? firstList;
   const chosen: Vignette[] =
-    cheapestCover(country, list.products, stays, boughtAt) ??
+    cheapestCover(country, at => listAt(at).products, stays, boughtAt) ??
     stays.map(({ from, to }) => ({ from, to, product: null }));
-  const trailerPays = vehicleClass === 'car_trailer' && list.trailerNeedsOwn;
 
   return chosen.flatMap(latest => {
     const { needed, way } = serviceOf(latest, stays);
     const vignette = withHeadStart(latest, needed, boughtAt);
     const { from, to, product } = vignette;
+    const list = listAt(needed.from);
     const payer = { tariff, vehicleClass, day: dayIn(country, from) };
+    const trailerPays = vehicleClass === 'car_trailer' && list.trailerNeedsOwn;
     return (trailerPays ? [false, true] : [false]).map(forTrailer => ({
       ...(product ? charge(product.amount, list, payer) : UNPRICED),
       kind: 'vignette',
