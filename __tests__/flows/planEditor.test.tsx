@@ -70,6 +70,15 @@ describe('a new plan', () => {
     });
   });
 
+  test('cannot confirm a half-typed date', async () => {
+    await tap(/^Departure: /);
+    await tap('Type in date');
+
+    await userEvent.paste(screen.getByDisplayValue(/\d\d\/\d\d\//), '17/07/27');
+
+    expect(screen.getByText('Done')).toBeDisabled();
+  });
+
   test('whose departure has passed gets a message at the field, and is not saved', async () => {
     await tap('Back');
     shiftClock(3 * DAY);

@@ -27,6 +27,11 @@ test.each([
     planLeaving(LEAVE, {}, '2027-07-17T20:00+03:00'),
     { back: 'returnBeforeArrival' },
   ],
+  [
+    'a return in 2072',
+    planLeaving(LEAVE, {}, '2072-08-21T05:00+03:00'),
+    { back: 'departureTooFar' },
+  ],
 ])('%s is reported at its field', (_fault, faulty, problems) => {
   const arrivalAt = workedOut(faulty).out.timeline.arrival.at;
 

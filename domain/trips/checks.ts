@@ -30,6 +30,17 @@ function checkDeparture(
   return at > now + FURTHEST_AHEAD ? 'departureTooFar' : null;
 }
 
+function checkReturn(
+  at: number,
+  arrivalAt: number,
+  now: number,
+): DateProblem | null {
+  if (at <= arrivalAt) {
+    return 'returnBeforeArrival';
+  }
+  return at > now + FURTHEST_AHEAD ? 'departureTooFar' : null;
+}
+
 export function checkDates(
   { out, back }: Pick<Plan, Way>,
   context: DateContext,
@@ -37,7 +48,7 @@ export function checkDates(
   const arrivalAt = context.arrivalAt ?? out.departureAt;
   return {
     out: checkDeparture(out.departureAt, context),
-    back: back && back.departureAt <= arrivalAt ? 'returnBeforeArrival' : null,
+    back: back && checkReturn(back.departureAt, arrivalAt, context.now),
   };
 }
 

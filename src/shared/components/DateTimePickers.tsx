@@ -18,7 +18,12 @@ const YEARS_OFFERED = 2;
 
 registerTranslation(LOCALES.tr, tr);
 registerTranslation(LOCALES.en, enGB);
-registerTranslation(LOCALES.de, de);
+registerTranslation(LOCALES.de, {
+  ...de,
+  close: 'Schließen',
+  previous: 'Voriger Monat',
+  next: 'Nächster Monat',
+});
 
 interface Props {
   label: string;
@@ -40,6 +45,8 @@ export function DayPicker({
   const { t } = useWords();
   // Given a new Date, the picker would forget the day that was just tapped.
   const [opensOn] = useState(() => dayOf(clock));
+  // Otherwise "Done" after a half-typed date would confirm the old one.
+  const [picked, setPicked] = useState(false);
   return (
     <DatePickerModal
       visible
@@ -48,7 +55,9 @@ export function DayPicker({
       startWeekOnMonday
       label={label}
       saveLabel={t('common.done')}
+      saveLabelDisabled={!picked}
       date={opensOn}
+      onChange={() => setPicked(true)}
       validRange={{ startDate: dayOf(earliest) }}
       startYear={Math.min(clock.year, earliest.year)}
       endYear={Math.max(clock.year, earliest.year + YEARS_OFFERED)}
