@@ -1,11 +1,12 @@
-import { Command, Option } from 'commander';
+import { Command } from 'commander';
 import {
   DEFAULT_VEHICLE,
   fuelTypeSchema,
   vehicleClassSchema,
 } from '@kervan/domain/vehicle';
 import { run } from './project';
-import { quoteTrip, type QuoteOptions } from './quote/quoteTrip';
+import type { QuoteOptions } from './quote/options';
+import { quoteTrip } from './quote/quoteTrip';
 import { quoteAsJson, quoteAsText } from './quote/report';
 
 run(
@@ -16,15 +17,15 @@ run(
     .requiredOption('--leave <time>', 'such as 2027-07-17T04:00+02:00')
     .option('--back <time>', 'when the way back begins')
     .option('--gate <id...>', 'a gate to take, both ways', [])
-    .addOption(
-      new Option('--class <class>')
-        .choices(vehicleClassSchema.options)
-        .default(DEFAULT_VEHICLE.vehicleClass),
+    .option(
+      '--class <class>',
+      vehicleClassSchema.options.join(', '),
+      DEFAULT_VEHICLE.vehicleClass,
     )
-    .addOption(
-      new Option('--fuel <fuel>')
-        .choices(fuelTypeSchema.options)
-        .default(DEFAULT_VEHICLE.fuelType),
+    .option(
+      '--fuel <fuel>',
+      fuelTypeSchema.options.join(', '),
+      DEFAULT_VEHICLE.fuelType,
     )
     .option(
       '--consumption <number>',

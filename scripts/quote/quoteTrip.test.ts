@@ -1,5 +1,6 @@
 import { addUp } from '@kervan/domain/costs/money';
-import { quoteTrip, type QuoteOptions } from './quoteTrip';
+import type { QuoteOptions } from './options';
+import { quoteTrip } from './quoteTrip';
 import { quoteAsJson, quoteAsText } from './report';
 
 const quote = (options: Partial<QuoteOptions>) =>
@@ -55,10 +56,26 @@ test('the text says "at least", and names what is missing', async () => {
   );
 });
 
+test('options typed loosely give the same quote', async () => {
+  const exact = await quote({ gate: ['horgos'], class: 'car_trailer' });
+
+  const loose = await quote({
+    from: 'muenchen',
+    leave: '17.07.2027 4:00 +0200',
+    gate: ['Horgoš'],
+    class: 'Car-Trailer',
+    fuel: 'DIESEL',
+    consumption: '10,0',
+  });
+
+  expect(quoteAsJson(loose)).toEqual(quoteAsJson(exact));
+});
+
 test.each<[Partial<QuoteOptions>, string]>([
   [{ to: 'Kayserii' }, 'Did you mean Kayseri?'],
   [{ leave: '2027-07-17T04:00' }, 'not a time with its zone'],
   [{ back: '2027-07-17T12:00+03:00' }, 'before the arrival'],
+  [{ fuel: 'coal' }, 'Choose from petrol, diesel'],
   [{ consumption: '0' }, '--consumption must be'],
   [{ to: 'Wien', gate: ['kapikule'] }, 'not on the way: kapikule'],
 ])('%j is refused with "%s"', (options, message) =>

@@ -1,8 +1,6 @@
 // Turns the command's options into a plan, and prices it as a phone would.
-import { z } from 'zod';
 import type { Way } from '@kervan/domain/costs/trip';
 import type { TripCost } from '@kervan/domain/costs/tripCost';
-import { parseDecimal } from '@kervan/domain/input/decimal';
 import type { Journey } from '@kervan/domain/routes/journey';
 import type {
   FoundPlace,
@@ -11,34 +9,19 @@ import type {
 import { checkDates } from '@kervan/domain/trips/checks';
 import type { Conditions } from '@kervan/domain/trips/conditions';
 import {
-  consumptionRange,
-  hasPlausibleConsumption,
-} from '@kervan/domain/trips/consumption';
-import {
   itinerariesOf,
   pricePlan,
   type Itineraries,
 } from '@kervan/domain/trips/itinerary';
 import { journeyRequest } from '@kervan/domain/trips/journeys';
 import { changeWay, newPlan, type Plan } from '@kervan/domain/trips/plan';
-import type { FuelType, Vehicle, VehicleClass } from '@kervan/domain/vehicle';
 import { allowanceAt } from '@kervan/domain/waits/expectedWait';
 import { bundledTariffs } from '../../backend/costs/catalogue';
-import { bundledGate, bundledGates } from '../../backend/gates/catalogue';
+import { bundledGates } from '../../backend/gates/catalogue';
 import { openPlaces } from '../../backend/places/places';
 import { openRouting } from '../../backend/routing/routing';
 import { ensureRoads, GENERATED_DIR } from '../roads/ensureRoads';
-
-export interface QuoteOptions {
-  from: string;
-  to: string;
-  leave: string;
-  back?: string;
-  gate: string[];
-  class: VehicleClass;
-  fuel: FuelType;
-  consumption?: string;
-}
+import { gateIdOf, timeOf, vehicleOf, type QuoteOptions } from './options';
 
 export interface Quote {
   itineraries: Itineraries;
@@ -65,40 +48,16 @@ async function findPlace(query: string): Promise<FoundPlace> {
   throw new Error(`No place called "${query}" is known.${hint}`);
 }
 
-function parseTime(text: string): number {
-  const withSeconds = text.replace(/(T\d\d:\d\d)(?!:)/, '$1:00');
-  if (!z.iso.datetime({ offset: true }).safeParse(withSeconds).success) {
-    throw new Error(
-      `"${text}" is not a time with its zone. Write it as 2027-07-17T04:00+02:00.`,
-    );
-  }
-  return Date.parse(withSeconds);
-}
-
-function vehicleOf(options: QuoteOptions): Vehicle {
-  const kind = { vehicleClass: options.class, fuelType: options.fuel };
-  const { min, typical, max } = consumptionRange(kind);
-  const consumption =
-    parseDecimal(options.consumption ?? String(typical)) ?? NaN;
-  const vehicle = { ...kind, consumption };
-  if (!hasPlausibleConsumption(vehicle)) {
-    throw new Error(
-      `--consumption must be from ${min} to ${max} for this vehicle.`,
-    );
-  }
-  return vehicle;
-}
-
 async function planOf(options: QuoteOptions): Promise<Plan> {
-  const gateIds = options.gate.map(id => bundledGate(id).id);
+  const gateIds = options.gate.map(gateIdOf);
   const plan = newPlan(
     {
       vehicle: vehicleOf(options),
       origin: await findPlace(options.from),
       destination: await findPlace(options.to),
     },
-    parseTime(options.leave),
-    options.back === undefined ? null : parseTime(options.back),
+    timeOf(options.leave),
+    options.back === undefined ? null : timeOf(options.back),
   );
   return changeWay(changeWay(plan, 'out', { gateIds }), 'back', { gateIds });
 }
@@ -127,7 +86,7 @@ function refuseIfImpossible(
     now,
     arrivalAt: out.timeline.arrival.at,
   });
-  if (problems.back) {
+  if (problems.back === 'returnBeforeArrival') {
     throw new Error('--back is before the arrival.');
   }
 }
