@@ -4,7 +4,7 @@ import {
   tollSectionIdSchema,
   type TollSectionId,
 } from '@kervan/domain/routes/tollSections';
-import { costOf, toll } from '../../dev/testing/costs';
+import { costOf, linesOf, stretch, toll } from '../../dev/testing/costs';
 import { bundledCountryCosts, bundledTariffs } from './catalogue';
 
 test('every country on the way has tariffs', () => {
@@ -46,4 +46,14 @@ test.each<[TollSectionId[], number]>([
   const { lines } = costOf([{ tolls: ids.map(id => toll(id)) }]);
 
   expect(addUp(lines.map(line => line.local!.amount))).toBe(fare);
+});
+
+test("a truck's toll in Bulgaria says that it counts only the motorways", () => {
+  const cost = costOf([{ stretches: [stretch('BG', 300)] }], {
+    vehicle: { vehicleClass: 'truck' },
+  });
+
+  expect(linesOf('toll', cost)[0]?.evidence?.assumptions).toContain(
+    'motorwaysOnly',
+  );
 });

@@ -32,6 +32,8 @@ export const assumptionSchema = z.enum([
   'paidInDenars',
   /** Mountain motorways cost more. */
   'flatRoads',
+  /** Other main roads may be tolled too, and are not counted. */
+  'motorwaysOnly',
   /** Wallonia charges less. */
   'flandersRate',
   /** The night rate is about double. */
