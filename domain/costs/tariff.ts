@@ -13,12 +13,12 @@ import { validitySchema } from './validity';
 export const COUNTRY_COSTS = 'countryCosts';
 
 // prettier-ignore
-export const currencySchema = z.enum([
+const currencySchema = z.enum([
   'EUR', 'CHF', 'CZK', 'DKK', 'HUF', 'MKD', 'PLN', 'RON', 'RSD', 'TRY',
 ]);
 export type Currency = z.infer<typeof currencySchema>;
 
-export const basisSchema = z.enum([
+const basisSchema = z.enum([
   'published',
   /** Worked out from published prices. */
   'derived',

@@ -15,7 +15,7 @@ type Toll = Omit<CostLine, 'kind' | 'country' | 'way'>;
 /** Less is a slip road or a drawing error, not a toll road driven. */
 const SHORTEST_CHARGED_KM = 1;
 
-export function countryOfSection(sectionId: TollSectionId): Country {
+function countryOfSection(sectionId: TollSectionId): Country {
   return countrySchema.parse(sectionId.slice(0, 2).toUpperCase());
 }
 

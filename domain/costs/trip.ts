@@ -12,7 +12,7 @@ export interface Stay extends Period {
   country: Country;
 }
 
-export interface Lodging {
+interface Lodging {
   label: string;
   country: Country;
   nights: number;

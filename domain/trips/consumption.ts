@@ -1,7 +1,7 @@
 import { MAX_CONSUMPTION, type Vehicle, type VehicleClass } from '../vehicle';
 
 /** Per 100 km. Outside `min` to `max`, a figure is a typing error. */
-export interface ConsumptionRange {
+interface ConsumptionRange {
   min: number;
   typical: number;
   max: number;

@@ -4,7 +4,7 @@ import { legsOf, townsOf } from '../routes/journey';
 import type { PlaceOnRoute } from '../routes/route';
 import type { Itinerary } from './itinerary';
 
-export const LONGEST_DAY_MIN = 10 * 60;
+const LONGEST_DAY_MIN = 10 * 60;
 /** A night this close to either end of the day would not shorten it much. */
 const SHORTEST_DAY_MIN = 2 * 60;
 

@@ -11,7 +11,7 @@ import { vehicleSchema } from '../vehicle';
 export const MAX_NIGHTS = 7;
 const USUAL_MORNING_HOUR = 8;
 
-export const stopSchema = placeSchema.extend({
+const stopSchema = placeSchema.extend({
   nights: z.int().min(1).max(MAX_NIGHTS),
   /** When to drive on after the last night, on the local clock. */
   morningHour: z.int().min(0).max(23),

@@ -4,8 +4,7 @@ import { RowsCard } from '../../../shared/components/Card';
 import { useNow } from '../../../shared/hooks/useNow';
 import { setPreferences } from '../../../store/settings';
 import { changeQuote } from '../hooks/useQuoteDraft';
-import { DepartureField } from './travel/DepartureField';
-import { TownField } from './travel/TownField';
+import { TravelFields } from './travel/TravelFields';
 import { VehicleField } from './travel/VehicleField';
 
 interface Props {
@@ -18,20 +17,7 @@ export function QuoteForm({ draft, arrivalAt }: Props) {
   const problems = checkDates(draft, { now: useNow(), arrivalAt });
   return (
     <RowsCard>
-      <TownField draft={draft} way="out" onChange={changeQuote} />
-      <TownField draft={draft} way="back" onChange={changeQuote} />
-      <DepartureField
-        draft={draft}
-        way="out"
-        problem={problems.out}
-        onChange={changeQuote}
-      />
-      <DepartureField
-        draft={draft}
-        way="back"
-        problem={problems.back}
-        onChange={changeQuote}
-      />
+      <TravelFields draft={draft} problems={problems} onChange={changeQuote} />
       <VehicleField
         vehicle={draft.vehicle}
         onChange={vehicle => setPreferences({ vehicle })}

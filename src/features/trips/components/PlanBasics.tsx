@@ -11,8 +11,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { Column, Row } from '../../../shared/components/Layout';
 import { space } from '../../../shared/constants/theme';
 import { useWords } from '../../../shared/hooks/useWords';
-import { DepartureField } from '../../costs/components/travel/DepartureField';
-import { TownField } from '../../costs/components/travel/TownField';
+import { TravelFields } from '../../costs/components/travel/TravelFields';
 import { VehicleField } from '../../costs/components/travel/VehicleField';
 import { planDates } from '../utils/planWords';
 import { Stepper } from './Stepper';
@@ -37,20 +36,7 @@ export function PlanBasics({ draft, problems, startsOpen, onChange }: Props) {
       detail={isComplete(draft) ? planDates(draft, words) : undefined}
       startsOpen={startsOpen}
     >
-      <TownField draft={draft} way="out" onChange={onChange} />
-      <TownField draft={draft} way="back" onChange={onChange} />
-      <DepartureField
-        draft={draft}
-        way="out"
-        problem={problems.out}
-        onChange={onChange}
-      />
-      <DepartureField
-        draft={draft}
-        way="back"
-        problem={problems.back}
-        onChange={onChange}
-      />
+      <TravelFields draft={draft} problems={problems} onChange={onChange} />
       <VehicleField
         vehicle={draft.vehicle}
         onChange={vehicle => onChange(withVehicle(draft, vehicle))}

@@ -8,6 +8,7 @@ import {
 import { Button } from '../../../../shared/components/Button';
 import { Dialog } from '../../../../shared/components/Dialog';
 import { FormField } from '../../../../shared/components/TextField';
+import { useLanguage } from '../../../../shared/hooks/useLanguage';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { typedAmountSchema } from './AmountField';
 
@@ -22,9 +23,13 @@ interface Props {
 
 export function ExtraDialog({ extra, onDone, onDismiss }: Props) {
   const { t } = useWords();
+  const language = useLanguage();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { label: extra?.label ?? '', eur: String(extra?.eur ?? '') },
+    defaultValues: {
+      label: extra?.label ?? '',
+      eur: extra?.eur.toLocaleString(language, { useGrouping: false }) ?? '',
+    },
   });
   return (
     <Dialog
