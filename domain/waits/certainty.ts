@@ -3,11 +3,12 @@ import { weightedQuantile, type Blend } from './blend';
 import type { Confidence, WaitRange } from './expectedWait';
 import { clearlyDiffer, fromScale, toScale } from './scale';
 
-// On the scale of scale.ts. Around an hour, they are 44 to 80 minutes for a
-// measurement and 13 to 161 for a single report: two drivers who report together
-// typically differ by an hour.
+// Standard deviations on the scale of scale.ts. A report's is large: two drivers
+// who report together typically differ by an hour.
 const MEASUREMENT_NOISE = 0.2;
 const REPORT_NOISE = 0.75;
+/** Four in five normally spread values lie within this many standard deviations. */
+const LIKELY_DEVIATIONS = 1.28;
 const DRIVERS_FOR_HIGH_CONFIDENCE = 3;
 
 export function noiseOf({ measured, counted }: Blend): number {
@@ -16,20 +17,24 @@ export function noiseOf({ measured, counted }: Blend): number {
     : Math.max(MEASUREMENT_NOISE, REPORT_NOISE / Math.sqrt(counted.length));
 }
 
-/** The span of what was observed, without the outer fifth at each end. */
-function spreadOf({ counted, minutes }: Blend): [number, number] {
+/** The span of what was observed, without that share at each end. */
+function spreadOf(
+  { counted, minutes }: Blend,
+  outerShare: number,
+): [number, number] {
   return [
-    weightedQuantile(counted, 0.2) ?? minutes,
-    weightedQuantile(counted, 0.8) ?? minutes,
+    weightedQuantile(counted, outerShare) ?? minutes,
+    weightedQuantile(counted, 1 - outerShare) ?? minutes,
   ];
 }
 
 export function rangeOf(figure: Blend): WaitRange {
   const { minutes, measured, community } = figure;
+  const reach = LIKELY_DEVIATIONS * noiseOf(figure);
   const plausible = [
-    fromScale(toScale(minutes) - noiseOf(figure)),
-    fromScale(toScale(minutes) + noiseOf(figure)),
-    ...spreadOf(figure),
+    fromScale(toScale(minutes) - reach),
+    fromScale(toScale(minutes) + reach),
+    ...spreadOf(figure, 0.1),
     measured?.minutes ?? minutes,
     community?.minutes ?? minutes,
   ];
@@ -51,7 +56,7 @@ export function sourcesDisagree({ measured, community }: Blend): boolean {
 export function confidenceOf(figure: Blend): Confidence {
   const atTheGate = figure.counted.filter(({ remote }) => !remote);
   const loneReport = !figure.measured && figure.counted.length === 1;
-  const scattered = clearlyDiffer(...spreadOf(figure));
+  const scattered = clearlyDiffer(...spreadOf(figure, 0.2));
   if (
     atTheGate.length === 0 ||
     loneReport ||

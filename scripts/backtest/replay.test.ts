@@ -2,7 +2,7 @@ import { DAY, HOUR } from '@kervan/domain/time/units';
 import { CARS_TO_TR, NOW } from '../../dev/waits/observations';
 import { sampleWaits, type SampleWaits } from '../../dev/waits/sampleWaits';
 import { replay } from './replay';
-import { planningScore, trialsCsv } from './score';
+import { planningScore, scoreOf, trialsCsv } from './score';
 
 function waitsOf(kind: SampleWaits['kind'], days: number) {
   const series = { gateId: 'north', ...CARS_TO_TR };
@@ -25,6 +25,20 @@ test.each(['sensor', 'report'] as const)(
     expect(score.forecastError / score.latestError).toBeLessThan(0.75);
     expect(score.coverage).toBeGreaterThan(0.74);
     expect(score.coverage).toBeLessThan(0.86);
+  },
+);
+
+test.each(['sensor', 'report'] as const)(
+  "the live estimate's range holds the next generated %s seven to nine times in ten",
+  kind => {
+    const { coverage } = scoreOf(
+      replay(waitsOf(kind, 90)).filter(
+        ({ horizonHours, forecast }) =>
+          horizonHours === 0 && forecast.kind === 'live',
+      ),
+    );
+    expect(coverage).toBeGreaterThan(0.7);
+    expect(coverage).toBeLessThan(0.9);
   },
 );
 
@@ -52,7 +66,7 @@ test('the written file has a row for each horizon at which anything was known', 
 
   expect(trialsCsv(replay(twoHours)).trim().split('\n')).toEqual([
     'gate,direction,vehicle_class,observed_at,horizon_hours,forecast,low,high',
-    'North,toTR,car,2027-07-12T11:00:00Z,0,60,44,80',
-    'North,toTR,car,2027-07-12T11:00:00Z,1,60,44,80',
+    'North,toTR,car,2027-07-12T11:00:00Z,0,60,40,86',
+    'North,toTR,car,2027-07-12T11:00:00Z,1,60,40,86',
   ]);
 });

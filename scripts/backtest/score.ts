@@ -5,7 +5,7 @@ import { HORIZONS, type Trial } from './replay';
 /** From here on a driver plans by the forecast, not by the live figure. */
 const PLANNING_HOURS = 6;
 
-export interface Score {
+interface Score {
   count: number;
   /** Mean absolute errors, in minutes. */
   forecastError: number;
@@ -14,7 +14,7 @@ export interface Score {
   coverage: number;
 }
 
-function scoreOf(trials: Trial[]): Score {
+export function scoreOf(trials: Trial[]): Score {
   const mean = (value: (trial: Trial) => number) =>
     sum(trials, value) / trials.length;
   return {
