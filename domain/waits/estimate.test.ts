@@ -123,6 +123,19 @@ describe('measurements', () => {
     expect(estimate(timing(5), timing(7), ...jam()).source).toBe('mixed');
   });
 
+  test("a driver's report does not replace their timing of that crossing", () => {
+    const timed = timing(95, { userId: 'driver', minutesAgo: 5 });
+    expect(estimate(timed, report(120, { userId: 'driver' }))).toMatchObject({
+      minutes: 95,
+      source: 'measured',
+    });
+  });
+
+  test("a driver's report replaces their timing of an earlier crossing", () => {
+    const timed = timing(95, { userId: 'driver', minutesAgo: 80 });
+    expect(estimate(timed, report(20, { userId: 'driver' })).minutes).toBe(20);
+  });
+
   test('after half an hour a timing counts on as a report', () => {
     const justJoined = report(5, { stillWaiting: true });
 
