@@ -11,7 +11,7 @@ import { callable, signedInId } from '../calls/callable';
 import { mailCode } from './codeMail';
 import { eraseRequestedAccounts, requestDeletion } from './deletion';
 import { openAccount } from './openAccount';
-import { issueCode, spendCode } from './signInCodes';
+import { sendCode, spendCode } from './signInCodes';
 
 const signInSecret = defineSecret('SIGN_IN_SECRET');
 const smtpUrl = defineString('SMTP_URL');
@@ -32,8 +32,8 @@ export function accountFunctions() {
     sendSignInCode: callable(
       sendSignInCodeCall,
       async request => {
-        const code = await issueCode(codeStore(), request.email, Date.now());
-        await mailCode(mailSettings(), request, code);
+        const mail = (code: string) => mailCode(mailSettings(), request, code);
+        await sendCode(codeStore(), request.email, mail, Date.now());
         return null;
       },
       { secrets: [signInSecret, smtpPassword] },

@@ -1,6 +1,13 @@
+import { Refused } from '@kervan/domain/refusal';
 import { DAY, MINUTE, SECOND } from '@kervan/domain/time/units';
 import { scratchDb } from '../../dev/testing/server';
-import { codeRef, issueCode, spendCode, type CodeStore } from './signInCodes';
+import {
+  codeRef,
+  issueCode,
+  sendCode,
+  spendCode,
+  type CodeStore,
+} from './signInCodes';
 
 const EMAIL = 'driver@kervan.example';
 const NOW = Date.parse('2027-07-17T10:00Z');
@@ -50,6 +57,15 @@ test('a second code must wait a minute', () =>
   expect(issueCode(store, EMAIL, NOW + 59 * SECOND)).rejects.toMatchObject({
     refusal: { reason: 'codeTooSoon', until: NOW + MINUTE },
   }));
+
+test('after a failed mail, a second request is not told that a code was sent', async () => {
+  const later = NOW + MINUTE;
+  const brokenMail = () => Promise.reject(new Refused('mailFailed'));
+  await expect(sendCode(store, EMAIL, brokenMail, later)).rejects.toThrow();
+  await expect(issueCode(store, EMAIL, later + SECOND)).rejects.toThrow(
+    'mailFailed',
+  );
+});
 
 test('an address gets ten codes a day', async () => {
   for (let sent = 1; sent < 10; sent++) {

@@ -16,6 +16,7 @@ const storedCodeSchema = z.object({
   validUntil: z.number(),
   /** Oldest first. */
   sentAt: z.array(z.number()),
+  mailFailed: z.boolean().default(false),
 });
 
 export interface CodeStore {
@@ -31,13 +32,19 @@ export function codeRef(store: CodeStore, email: string) {
   return store.db.collection('signInCodes').doc(keyedHash(store, email));
 }
 
-function assertMaySend(sentToday: number[], now: number): void {
+function assertMaySend(
+  sentToday: number[],
+  lastMailFailed: boolean,
+  now: number,
+): void {
   if (sentToday.length >= SENDS_A_DAY) {
     throw new Refused('codeLimit', Math.min(...sentToday) + DAY);
   }
   const justSentAt = sentToday.find(at => now - at < MINUTE);
   if (justSentAt !== undefined) {
-    throw new Refused('codeTooSoon', justSentAt + MINUTE);
+    // The phone takes "too soon" to mean that a code is in the inbox.
+    const reason = lastMailFailed ? 'mailFailed' : 'codeTooSoon';
+    throw new Refused(reason, justSentAt + MINUTE);
   }
 }
 
@@ -54,7 +61,7 @@ export async function issueCode(
       .optional()
       .parse((await transaction.get(ref)).data());
     const sentToday = stored?.sentAt.filter(at => now - at < DAY) ?? [];
-    assertMaySend(sentToday, now);
+    assertMaySend(sentToday, stored?.mailFailed ?? false, now);
     transaction.set(ref, {
       hash: keyedHash(store, `${email} ${code}`),
       triesLeft: TRIES,
@@ -64,6 +71,22 @@ export async function issueCode(
     });
   });
   return code;
+}
+
+/** A code whose mail fails still counts towards the limits. */
+export async function sendCode(
+  store: CodeStore,
+  email: string,
+  mail: (code: string) => Promise<void>,
+  now: number,
+): Promise<void> {
+  const code = await issueCode(store, email, now);
+  try {
+    await mail(code);
+  } catch (error) {
+    await codeRef(store, email).update({ mailFailed: true });
+    throw error;
+  }
 }
 
 /** Uses the code up, or refuses it. */
