@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { Fix } from '@kervan/domain/geo';
+import type { Login } from '../../dev/samples/logins';
 import { queueAtKapikule, SOFIA } from '../../dev/standIns/devActions';
+import { useOutboxStore } from '../../src/store/outbox';
 import { expectRow, openGate } from '../support/borders';
 import {
   drive,
@@ -10,12 +12,14 @@ import {
   setReception,
   tap,
 } from '../support/phone';
-import { addDriver, stored } from '../support/project';
+import { addDriver, db, stored } from '../support/project';
 
+let driver: Login;
 let fixes: Fix[];
 
 beforeEach(async () => {
-  await launch({ as: await addDriver() });
+  driver = await addDriver();
+  await launch({ as: driver });
   await openGate('Kapıkule');
   await tap("I'm in the queue");
   fixes = queueAtKapikule(40);
@@ -99,6 +103,16 @@ describe('a running timer', () => {
     await setReception('good');
 
     await expectMeasured();
+  });
+
+  test('leaves nothing unsent once its refused result is closed', async () => {
+    await db
+      .doc(`users/${driver.id}`)
+      .update({ bannedUntil: Date.parse('2099-01-01') });
+    await drive(fixes);
+    await screen.findByText(/A moderator has stopped your posts/);
+    await tap('Close the timer');
+    expect(useOutboxStore.getState().items).toEqual([]);
   });
 
   test('shares nothing when the driver stops it', async () => {

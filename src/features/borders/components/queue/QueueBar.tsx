@@ -20,6 +20,8 @@ import { space, useAppTheme } from '../../../../shared/constants/theme';
 import { useNow } from '../../../../shared/hooks/useNow';
 import { useOutbox } from '../../../../shared/hooks/useOutbox';
 import { useWords } from '../../../../shared/hooks/useWords';
+import { logFailure } from '../../../../shared/utils/log';
+import { discard } from '../../../../store/outbox';
 import { setQueueTimer, useQueueTimer } from '../../../../store/queueTimer';
 import { useGate } from '../../hooks/useGates';
 import { useWaits } from '../../hooks/useWaits';
@@ -100,8 +102,18 @@ function Crossed({ gate, crossing }: { gate: Gate; crossing: TimedCrossing }) {
   const item = useOutbox('crossing', timedCrossingSchema).find(
     ({ payload }) => payload.endedAt === crossing.endedAt,
   );
+
+  function close() {
+    clearTimer();
+    // No other screen shows a refused timing, so it would stay in the outbox for good.
+    if (item?.delivery.state === 'failed') {
+      discard(item.id).catch(logFailure('Discarding'));
+    }
+  }
+
   return (
     <Bar
+      onClose={close}
       title={t('borders.queue.crossed', {
         gate: gate.name,
         duration: format.duration(minutesTaken(crossing)),
