@@ -81,6 +81,24 @@ test('a gate with no data at all gives the labelled allowance', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a truck driver is told that the allowance is for cars', async () => {
+  await launch();
+  await tap('Car');
+  await tap('Truck');
+  await openGate('Kapıkule');
+  expect(
+    await screen.findByText(/Trucks can wait far longer/),
+  ).toBeOnTheScreen();
+});
+
+test('a closed gate offers neither the timer nor a route', async () => {
+  await db.doc('crossings/kapikule').update({ active: false });
+  await launch();
+  await openGate('Kapıkule');
+  await screen.findByText('Report wait');
+  expect(screen.queryByText(/I'm in the queue|Route via this gate/)).toBeNull();
+});
+
 describe('with three weeks of history and no recent data', () => {
   beforeEach(async () => {
     const until = Date.now() - 4 * HOUR;

@@ -22,6 +22,17 @@ export const borders: Tour = async visit => {
   await visit.tap(t('common.back'));
   await visit.tap(new RegExp(`${t('borders.camera.offline')}$`));
   await visit.shot('camera-offline');
+  await visit.tap(t('common.back'));
+  await visit.tap(t('common.back'));
+
+  await visit.tap(t('vehicleClass.car'));
+  await visit.tap(t('vehicleClass.truck'));
+  await visit.tap(t('borders.fromTR'));
+  await visit.shot('borders-truck');
+  await visit.tap(/^Kapıkule/);
+  await visit.shot('border-truck');
+  await visit.tap(t('borders.toTR'));
+  await visit.shot('border-truck-silent');
 };
 
 export const queue: Tour = async visit => {

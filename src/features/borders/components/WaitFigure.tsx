@@ -29,7 +29,7 @@ export function WaitFigure({
   const { t, format } = useWords();
   const { minutes, lowerBound, trend } = estimate;
   return (
-    <Row style={!large && styles.trendFirst}>
+    <Row wrap={large} style={!large && styles.atTheEdge}>
       <Column gap="none">
         {lowerBound && (
           <Text variant={large ? 'titleMedium' : 'bodySmall'} tone="neutral">
@@ -39,7 +39,7 @@ export function WaitFigure({
         <Text
           variant={large ? 'displaySmall' : 'headlineMedium'}
           tone={lowerBound ? undefined : toneOfWait(minutes)}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={large ? 1 : 1.2}
         >
           {format.duration(minutes)}
         </Text>
@@ -79,5 +79,5 @@ export function SourceAndAge({
 
 const styles = StyleSheet.create({
   // In a list, the figures line up at the edge.
-  trendFirst: { flexDirection: 'row-reverse' },
+  atTheEdge: { flexDirection: 'row-reverse' },
 });

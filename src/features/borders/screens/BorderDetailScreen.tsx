@@ -1,3 +1,4 @@
+import { obstacleAt } from '@kervan/domain/gates/access';
 import type { Gate } from '@kervan/domain/gates/gate';
 import { RowsCard } from '../../../shared/components/Card';
 import { Disclaimer } from '../../../shared/components/Disclaimer';
@@ -33,6 +34,11 @@ function GateDetail({ gate }: { gate: Gate }) {
   const { direction, lane } = useTraveller();
   const { feed, estimates, patterns } = useWaits();
   const queueing = useQueueTimer(({ timer }) => timer?.phase === 'queueing');
+  const obstacle = obstacleAt(
+    gate,
+    { vehicleClass: lane, passportsQualify: true },
+    now,
+  );
   const outlook = {
     gate,
     direction,
@@ -49,9 +55,7 @@ function GateDetail({ gate }: { gate: Gate }) {
       bar={<QueueBar />}
       footer={
         <Row>
-          {!queueing && gate.vehicleClasses.includes(lane) && (
-            <QueueButton gate={gate} />
-          )}
+          {!queueing && !obstacle && <QueueButton gate={gate} />}
           <ReportButton gate={gate} />
         </Row>
       }
@@ -59,13 +63,15 @@ function GateDetail({ gate }: { gate: Gate }) {
       <DirectionChoice />
       <FeedStatus feed={feed} />
       <UnsentReports gate={gate} now={now} />
-      <WaitCard outlook={outlook} now={now} />
+      <WaitCard outlook={outlook} obstacle={obstacle} now={now} />
       {gate.passportLimited && (
         <RowsCard>
           <PassportSwitch />
         </RowsCard>
       )}
-      <RouteViaButton gateId={gate.id} />
+      {gate.active && obstacle?.kind !== 'vehicle' && (
+        <RouteViaButton gateId={gate.id} />
+      )}
       <CameraStrip gateId={gate.id} direction={direction} />
       <NeighbourGates gate={gate} now={now} />
       <PastAndAhead outlook={outlook} now={now} />

@@ -2,6 +2,8 @@ import type { Obstacle } from '@kervan/domain/gates/access';
 import { sidesOf, type Direction, type Gate } from '@kervan/domain/gates/gate';
 import type { Lane } from '@kervan/domain/vehicle';
 import type { Estimate } from '@kervan/domain/waits/estimate';
+import { inPeakWeeks } from '@kervan/domain/waits/expectedWait';
+import type { Queue } from '@kervan/domain/waits/series';
 import type { WaitRange } from '@kervan/domain/waits/expectedWait';
 import type { Tone } from '../../../shared/constants/theme';
 import type { Words } from '../../../shared/hooks/useWords';
@@ -54,6 +56,19 @@ export function spanText(
   return waits.length > 0
     ? rangeText(words, { low: Math.min(...waits), high: Math.max(...waits) })
     : null;
+}
+
+/** Where the allowance is known to fall short, a sentence that says so. */
+export function allowanceCaveat(
+  { t }: Words,
+  gate: Gate,
+  { direction, lane }: Queue,
+  now: number,
+): string | null {
+  if (lane === 'truck') {
+    return t('borders.trucksWaitLonger');
+  }
+  return inPeakWeeks(gate, direction, now) ? t('borders.peakWeeks') : null;
 }
 
 export function estimateText(

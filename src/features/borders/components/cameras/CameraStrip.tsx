@@ -69,6 +69,12 @@ export function CameraStrip({
   if (cameras.length === 0 && !error) {
     return null;
   }
+  const ordered = sort(
+    cameras,
+    camera => camera.direction !== direction,
+    camera => camera.status !== 'live',
+    camera => camera.label,
+  );
   return (
     <Section title={t('borders.camera.list')}>
       <FailureNotice error={error} onRetry={refresh} />
@@ -77,7 +83,7 @@ export function CameraStrip({
         style={styles.strip}
         contentContainerStyle={styles.thumbnails}
       >
-        {sort(cameras, camera => camera.direction !== direction).map(camera => (
+        {ordered.map(camera => (
           <Thumbnail key={camera.id} camera={camera} />
         ))}
       </ScrollView>

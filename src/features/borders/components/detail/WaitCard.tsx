@@ -1,4 +1,4 @@
-import { obstacleAt } from '@kervan/domain/gates/access';
+import type { Obstacle } from '@kervan/domain/gates/access';
 import type { Gate } from '@kervan/domain/gates/gate';
 import { currentEstimate } from '@kervan/domain/waits/gateEstimates';
 import { expectedWait, type Outlook } from '@kervan/domain/waits/outlook';
@@ -6,10 +6,12 @@ import { Badge } from '../../../../shared/components/Badge';
 import { Card } from '../../../../shared/components/Card';
 import { Icon } from '../../../../shared/components/Icon';
 import { Row } from '../../../../shared/components/Layout';
+import { Notice } from '../../../../shared/components/Notice';
 import { Text } from '../../../../shared/components/Text';
 import { VEHICLE_ICONS } from '../../../../shared/constants/vehicleIcons';
 import { useWords } from '../../../../shared/hooks/useWords';
 import {
+  allowanceCaveat,
   directionText,
   obstacleText,
   rangeText,
@@ -22,11 +24,19 @@ export interface OutlookProps {
   now: number;
 }
 
+interface Props extends OutlookProps {
+  obstacle: Obstacle | null;
+}
+
 function WithoutData({ outlook, now }: OutlookProps) {
   const words = useWords();
   const { t } = words;
   const wait = expectedWait(outlook, now, now);
   const duration = roughDuration(words, wait.minutes);
+  const caveat =
+    wait.kind === 'allowance'
+      ? allowanceCaveat(words, outlook.gate, outlook, now)
+      : null;
   return (
     <>
       <Text variant="headlineMedium">{t('borders.noRecentData')}</Text>
@@ -39,19 +49,16 @@ function WithoutData({ outlook, now }: OutlookProps) {
           ? t('borders.forecastExplained', { duration })
           : t('borders.allowanceExplained', { duration })}
       </Text>
+      {caveat !== null && <Notice tone="warn" text={caveat} />}
       <Text>{t('borders.invitation')}</Text>
     </>
   );
 }
 
-function Answer({ outlook, now }: OutlookProps) {
+function Answer({ outlook, obstacle, now }: Props) {
   const words = useWords();
   const { gate, lane } = outlook;
-  const obstacle = obstacleAt(
-    gate,
-    { vehicleClass: lane, passportsQualify: true },
-    now,
-  );
+
   if (obstacle) {
     return (
       <>
@@ -75,7 +82,7 @@ function Answer({ outlook, now }: OutlookProps) {
 }
 
 /** The one figure for the driver's own direction and vehicle. */
-export function WaitCard({ outlook, now }: OutlookProps) {
+export function WaitCard({ outlook, obstacle, now }: Props) {
   const words = useWords();
   const { gate, direction, lane } = outlook;
   return (
@@ -87,7 +94,7 @@ export function WaitCard({ outlook, now }: OutlookProps) {
           {directionText(words, gate, direction)}
         </Text>
       </Row>
-      <Answer outlook={outlook} now={now} />
+      <Answer outlook={outlook} obstacle={obstacle} now={now} />
     </Card>
   );
 }

@@ -11,18 +11,23 @@ import { Text } from '../../../../shared/components/Text';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { useTraveller } from '../../hooks/useTraveller';
 import { useWaits } from '../../hooks/useWaits';
-import { directionText, rangeText } from '../../utils/waitWords';
+import {
+  allowanceCaveat,
+  directionText,
+  rangeText,
+} from '../../utils/waitWords';
 import { GateList } from './GateList';
 
 function AllowanceRow({ gate, now }: { gate: Gate; now: number }) {
   const words = useWords();
   const navigation = useNavigation();
+  const caveat = allowanceCaveat(words, gate, useTraveller(), now);
   return (
     <ListRow
       title={words.t('borders.allow', {
         range: rangeText(words, allowanceAt(gate, now)),
       })}
-      detail={words.t('borders.silentBorder')}
+      detail={caveat ?? words.t('borders.silentBorder')}
       onPress={() => navigation.navigate('BorderDetail', { gateId: gate.id })}
     />
   );

@@ -68,8 +68,8 @@ function GateRowContent({
       onPress={() => navigation.navigate('BorderDetail', { gateId: gate.id })}
     >
       <Column gap="xs">
-        <Row>
-          <Row fill wrap gap="none" style={styles.names}>
+        <Row wrap gap="none" style={styles.firstLine}>
+          <Row wrap gap="none" style={styles.names}>
             {favourite && (
               <Icon
                 name="star"
@@ -93,7 +93,7 @@ function GateRowContent({
             </Text>
           )}
         </Row>
-        <Row wrap gap="xs" style={styles.names}>
+        <Row wrap gap="xs" style={styles.facts}>
           {estimate && <SourceAndAge estimate={estimate} now={now} />}
           {estimate?.confidence === 'low' && (
             <Badge tone="warn" label={t('borders.confidence.low')} />
@@ -129,6 +129,9 @@ export const GateRow = memo(GateRowContent);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
-  names: { columnGap: space.sm },
+  // A figure too long to stand beside the name moves under it.
+  firstLine: { justifyContent: 'flex-end', columnGap: space.sm },
+  names: { flexGrow: 1, flexBasis: '46%', columnGap: space.sm },
+  facts: { columnGap: space.sm },
   noData: { maxWidth: '45%', textAlign: 'right' },
 });

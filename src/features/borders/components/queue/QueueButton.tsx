@@ -38,7 +38,9 @@ function StartTimerDialog({
         {gate.name} · {t(`vehicleClass.${traveller.lane}`)} ·{' '}
         {directionText(words, gate, traveller.direction)}
       </Text>
-      <Text>{t('borders.queue.stopsItself')}</Text>
+      <Text>
+        {t('borders.queue.startAtTail')} {t('borders.queue.stopsItself')}
+      </Text>
       <Text tone="neutral">{t('borders.queue.shared')}</Text>
       {start.data && (
         <Notice tone="warn" text={t(`borders.queue.abandoned.${start.data}`)} />

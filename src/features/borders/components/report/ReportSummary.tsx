@@ -33,7 +33,7 @@ export function ReportSummary({ gate, report, now }: Props) {
           {format.age(report.createdAt, now)}
         </Text>
         {report.stillWaiting && (
-          <Badge tone="warn" label={t('borders.report.stillWaiting')} />
+          <Badge tone="warn" label={t('borders.report.notYetCrossed')} />
         )}
         {report.remote && (
           <Badge icon="map-marker-off" label={t('borders.report.remote')} />
