@@ -4,7 +4,7 @@ import { CODE_LIFE_MINUTES } from '@kervan/domain/accounts/signIn';
 import type { Language } from '@kervan/domain/language';
 import { Refused } from '@kervan/domain/refusal';
 
-export interface MailSettings {
+interface MailSettings {
   /** Such as smtps://user@mail.example.com:465. */
   smtpUrl: string;
   password: string;

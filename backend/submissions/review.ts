@@ -16,7 +16,7 @@ const VERDICT_LIFE = 90 * DAY;
 
 export type Publishers = Partial<Record<SubmissionKind, Publisher>>;
 
-export interface SubmissionKey {
+interface SubmissionKey {
   userId: string;
   submissionId: string;
 }

@@ -16,7 +16,7 @@ import type { GateObservation } from './observations';
 
 type ImportedDay = Omit<HistoryDay, 'observed'>;
 
-export interface ImportCounts {
+interface ImportCounts {
   /** Hourly readings in the input. */
   hours: number;
   /** Those of them that the history lacked, or held with another value. */

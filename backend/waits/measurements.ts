@@ -18,13 +18,13 @@ import { refreshFor } from './refresh';
 const MOST_PER_REQUEST = 500;
 const CLOCK_AHEAD_BY_AT_MOST = 5 * MINUTE;
 
-export interface MeasurementsRequest {
+interface MeasurementsRequest {
   method: string;
   authorization: string | undefined;
   body: unknown;
 }
 
-export interface MeasurementsReply {
+interface MeasurementsReply {
   status: number;
   body: { accepted: number } | { error: string };
 }

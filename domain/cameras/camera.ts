@@ -25,14 +25,14 @@ export const cameraListingSchema = z.object({
 });
 export type CameraListing = z.infer<typeof cameraListingSchema>;
 
-export const cameraHealthSchema = z.object({
+const cameraHealthSchema = z.object({
   status: z.enum(['live', 'stale', 'offline']),
   /** When it last showed a new frame; null if it has never answered. */
   lastFrameAt: z.number().nullable(),
   /** A hash of that frame. */
   fingerprint: z.string().nullable(),
 });
-export type CameraHealth = z.infer<typeof cameraHealthSchema>;
+type CameraHealth = z.infer<typeof cameraHealthSchema>;
 
 export const cameraSchema = cameraListingSchema.extend(
   cameraHealthSchema.shape,

@@ -19,7 +19,7 @@ export const motionSchema = z.object({
   /** The distance driven freely since the last slow stretch. */
   freeKm: z.number(),
 });
-export type Motion = z.infer<typeof motionSchema>;
+type Motion = z.infer<typeof motionSchema>;
 
 export function motionFrom(fix: Fix): Motion {
   return { last: fix, anchor: fix, crawling: false, freeKm: 0 };

@@ -59,7 +59,7 @@ export function whereabouts(
   };
 }
 
-export type StartProblem = 'tooFar' | 'pastBorder';
+type StartProblem = 'tooFar' | 'pastBorder';
 
 /** Why a wait cannot begin there, if it cannot. */
 export function startProblem(

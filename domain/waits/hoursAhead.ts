@@ -31,7 +31,7 @@ export function hoursAhead(
   });
 }
 
-export interface QuietSpell {
+interface QuietSpell {
   from: number;
   to: number;
   minutes: number;

@@ -5,7 +5,7 @@ import { laneOf } from '../vehicle';
 import { doubtAbout } from './doubt';
 import { currentEstimate, type EstimatesByGate } from './gateEstimates';
 
-export interface LeastBusy {
+interface LeastBusy {
   gateId: string;
   savesMinutes: number;
   /** The next best gate, against which the saving is counted. */

@@ -16,7 +16,7 @@ import { clearlyDiffer, fromScale, toScale } from './scale';
 import { seriesKey } from './series';
 
 /** A pattern follows the last few weeks, and knows nothing of the next season. */
-export const FORECAST_REACH = 14 * DAY;
+const FORECAST_REACH = 14 * DAY;
 const PATTERN_HOLDS_FOR = 28 * DAY;
 const AS_GOOD_AS_NOW = 30 * MINUTE;
 const MEASUREMENT_HOLDS_FOR = 2 * HOUR;

@@ -52,11 +52,3 @@ export type Report = z.infer<typeof reportSchema>;
 export function isRemote(position: Point | null, gate: Point): boolean {
   return position === null || kmBetween(position, gate) > NEAR_GATE_KM;
 }
-
-/** Zero once the driver may report at that gate again. */
-export function cooldownMinutesLeft(lastReportAt: number, now: number): number {
-  return Math.max(
-    0,
-    Math.ceil((lastReportAt + REPORT_COOLDOWN - now) / MINUTE),
-  );
-}

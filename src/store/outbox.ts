@@ -23,7 +23,6 @@ const outboxItemSchema = submissionSchema.extend({
   ]),
 });
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
-export type Delivery = OutboxItem['delivery'];
 
 const PREFIX = 'outbox/';
 
