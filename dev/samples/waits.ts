@@ -33,8 +33,11 @@ function queue(
   };
 }
 
+/** The README's example. No later sample report may outweigh the developer's own. */
+const LEFT_TO_THE_DEVELOPER = queue('kapikule', 150, 2);
+
 const QUEUES = [
-  queue('kapikule', 150, 2),
+  LEFT_TO_THE_DEVELOPER,
   queue('hamzabeyli', 50, 2, { sensor: true }),
   queue('derekoy', 30, 0),
   queue('ipsala', 70, 1),
@@ -129,7 +132,9 @@ export async function addSampleWaits(
 
 /** A report and the sensors' readings every half minute, taking the queues in turn. */
 export function keepWaitsComing(db: Firestore, stack: Stack): void {
-  const inTurn = QUEUES.filter(({ reports }) => reports > 0);
+  const inTurn = QUEUES.filter(
+    sample => sample.reports > 0 && sample !== LEFT_TO_THE_DEVELOPER,
+  );
   setInterval(() => {
     const next = inTurn.pop();
     if (next) {

@@ -47,6 +47,8 @@ export function runInBackground(
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
       CI: 'true',
+      // Metro would download its debugger's own window. Without it, the browser serves.
+      RNDT_DEV: '1',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     },
     // Out of Ctrl-C's reach: on a second SIGINT the Firebase CLI leaves Java running.
@@ -66,7 +68,10 @@ export function runInBackground(
   };
 }
 
-/** On Ctrl-C, or when the terminal closes, runs `stop` and exits. */
+/**
+ * On Ctrl-C, or when the terminal closes, runs `stop` and exits. Start the script
+ * with `node --import tsx`: the `tsx` command kills one that is slow to react.
+ */
 export function stopOnInterrupt(stop: () => Promise<void>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => stop().finally(() => process.exit(130)));
