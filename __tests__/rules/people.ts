@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import {
+  assertFails,
   initializeTestEnvironment,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
@@ -15,6 +16,7 @@ const profiles = {
   other: {},
   premium: { premium: true },
   banned: { bannedUntil: Date.now() + DAY },
+  formerlyBanned: { bannedUntil: 1 },
   leaving: { deletionRequestedAt: 1 },
   moderator: { role: 'moderator' },
   /** Their token still has the claim. */
@@ -22,8 +24,14 @@ const profiles = {
   unverified: {},
 } satisfies Record<string, Partial<Profile>>;
 
-/** Each name is also that person's user id. */
-export type Person = keyof typeof profiles | 'guest';
+/** Each name is also that person's user id. The newcomer has no profile yet. */
+export type Person = keyof typeof profiles | 'guest' | 'newcomer';
+
+// prettier-ignore
+export const EVERYONE: Person[] = ['guest', 'owner', 'other', 'banned', 'moderator', 'removedModerator'];
+export const MODERATOR: Person[] = ['moderator'];
+export const OWNER: Person[] = ['owner'];
+export const NOBODY: Person[] = [];
 
 let environment: RulesTestEnvironment;
 const clients = new Map<Person, Firestore>();
@@ -44,6 +52,20 @@ export function as(person: Person): Firestore {
   const client = clients.get(person) ?? connect(person);
   clients.set(person, client);
   return client;
+}
+
+/** Those whom the rules let do it. */
+export async function whoMay(act: (db: Firestore) => Promise<unknown>) {
+  const allowed = await Promise.all(
+    EVERYONE.map(person => {
+      const attempt = act(as(person));
+      return attempt.then(
+        () => [person],
+        () => assertFails(attempt).then(() => []),
+      );
+    }),
+  );
+  return allowed.flat();
 }
 
 /** Writes documents by path, as the server would. */

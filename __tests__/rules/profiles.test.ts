@@ -71,8 +71,11 @@ test.each<Person>(['unverified', 'leaving'])(
   person => assertFails(updateDoc(ownProfile(person), { language: 'de' })),
 );
 
-test('a client cannot create a profile', () =>
-  assertFails(setDoc(doc(as('owner'), 'users/new'), newProfile(0))));
+test.each<Person>(['newcomer', 'owner'])(
+  "%s cannot create the newcomer's profile",
+  person =>
+    assertFails(setDoc(doc(as(person), 'users/newcomer'), newProfile(0))),
+);
 
 test('the owner cannot delete their profile', () =>
   assertFails(deleteDoc(ownProfile('owner'))));

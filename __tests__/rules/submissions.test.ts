@@ -66,6 +66,11 @@ test.each<Person>(['unverified', 'leaving'])(
     ),
 );
 
+test('a banned driver submits, so that the verdict can say until when', () =>
+  assertSucceeds(
+    setDoc(doc(as('banned'), 'users/banned/submissions/one'), report()),
+  ));
+
 describe('a filed submission', () => {
   beforeEach(() => seed({ [PATH]: report() }));
 
