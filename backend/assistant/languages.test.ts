@@ -22,7 +22,7 @@ const PHRASINGS: Record<string, string[]> = {
   'waits RS, from RS': ['Sırbistan çıkışı kaç saat sürüyor?', 'Ausreise Serbien', 'How long is the wait leaving Serbia?'],
   'waits TR': [
     'Hangi kapıdan geçeyim?', 'En boş sınır kapısı hangisi?',
-    'Welchen Grenzübergang soll ich nehmen?', 'Welche Grenze ist am schnellsten?',
+    'Welchen Grenzübergang soll ich nehmen?', 'Welche Grenze ist am schnellsten?', 'Welche Grenze ist leerer?',
     'Which gate should I take?', 'Best border crossing right now',
   ],
   'waits kapikule hamzabeyli': [

@@ -7,7 +7,7 @@ import type { Missing } from './answer';
 import type { NamedPlace } from './reading/names';
 import type { When } from './when';
 
-export interface NamedTrip {
+interface NamedTrip {
   origin: NamedPlace | 'me';
   destination: NamedPlace;
   stops: NamedPlace[];

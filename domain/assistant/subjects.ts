@@ -10,7 +10,7 @@ export interface Asking extends Sentence {
   hasRoute: boolean;
 }
 
-export type OrMissing<Subject> = Subject | { missing: Missing };
+type OrMissing<Subject> = Subject | { missing: Missing };
 
 const gateIdOf = ({ places }: Name) =>
   places.find(({ gateId }) => gateId)?.gateId ?? [];

@@ -12,7 +12,7 @@ const MOST_PARTICULAR_FIRST: VehicleClass[] = [
   'truck', 'bus', 'car_trailer', 'camper', 'car',
 ];
 
-export interface Understood {
+interface Understood {
   /** With the earlier question that it completes, if it does. */
   text: string;
   question: Question;

@@ -32,9 +32,10 @@ function hourIn(sentence: Sentence): number | null {
     return PARTS_OF_DAY.find(([cue]) => says(sentence, cue))?.[1] ?? null;
   }
   const late =
-    says(sentence, 'afternoon', 'evening') ||
+    (says(sentence, 'noon', 'afternoon') && hour < 8) ||
+    says(sentence, 'evening') ||
     (says(sentence, 'night') && hour > 6);
-  return late && hour <= NOON ? hour + NOON : hour;
+  return late && hour < NOON + 1 ? hour + NOON : hour;
 }
 
 /** Null for a time that is past, further off, or given as a date. */

@@ -3,7 +3,7 @@
 export const DETAIL_WORDS = {
   which: `
     hangi-, en iyi-, en hızlı-, en uygun-, en boş, en sakin, en az, en rahat, daha iyi, nereden geç*, öner*, tavsiye-,
-    welche*, beste*, besser, schnellste*, schneller, kürzeste*, wenigsten, empfiehl*, empfehl*,
+    welche*, beste*, besser, schnellste*, schneller, kürzeste*, kürzer, leerste*, leerer, wenigsten, empfiehl*, empfehl*,
     which, best, better, fastest, faster, quickest, quicker, shortest, least, recommend*, should`,
   /** A price beside a fuel, a wait beside a gate, and a distance between towns. */
   amount: 'ne kadar-, nekadar-, kaç, wie viel*, wieviel*, how many',

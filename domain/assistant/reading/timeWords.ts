@@ -13,7 +13,8 @@ export const TIME_WORDS = {
     cumartesi, cumartesi günü, hafta sonu-, haftasonu-, samstag*, wochenende, saturday*, weekend*`,
   sunday: 'pazar, pazar günü, sonntag*, sunday*',
 
-  morning: 'sabah-, früh, morgens, heute morgen, vormittag*, morning',
+  morning:
+    'sabah-, früh, morgens, heute morgen, am morgen, vormittag*, morning',
   noon: 'öğle, öğlen, mittag*, noon, midday',
   afternoon: 'öğleden sonra, nachmittag*, afternoon',
   evening: 'akşam-, abend, abends, evening',
@@ -56,7 +57,7 @@ const HOURS_AHEAD = [
 const TIME = '([01]?\\d|2[0-4])(?:[:.]([0-5]\\d))?';
 const TIMES_OF_DAY = [
   new RegExp(
-    `(?:\\b(?:at|around|um|gegen|saat) |(?<=\\b(?:sabah|aksam|gece) ))${TIME}(?: ?(am|pm|uhr)|'?[dt][ae])?\\b`,
+    `(?:\\b(?:at|around|um|gegen|saat) |(?<=\\b(?:sabah|oglen?|ogleden sonra|aksam|gece) ))${TIME}(?: ?(am|pm|uhr)|'?[dt][ae])?\\b`,
   ),
   new RegExp(`\\b${TIME}(am| ?pm| ?uhr)\\b`),
   /\b([01]?\d|2[0-4]):([0-5]\d)(?:'?[dt][ae])?\b/,

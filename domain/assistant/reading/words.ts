@@ -15,12 +15,18 @@ const TURKISH_ENDINGS =
   /^(l[ae]r)?(s?[iu]|[iu]?m([iu]z)?)?(n?[dt][ae](n|ki)?|[ny]?[aeiu]|n?[iu]n|y?l[ae])?(y[iu][mz]|[dt][iu]r|m[iu])?$/;
 /** Dieselpreis, Mautkosten. */
 const GERMAN_COMPOUND = /(\w{3,})(preise?|kosten|gebue?hr(?:en)?)\b/g;
+/** Samstagabend. */
+const DAY_AND_PART = /(\wtag|mittwoch)(frue?h|\w*mittag|abend|nacht)\b/g;
+/** After a weekday, "morgen" is the morning and not tomorrow. */
+const DAY_AND_MORNING = /(\wtag|mittwoch) ?morgen\b/g;
 
 export function wordsOf(text: string): Word[] {
   const parts = fold(text)
     .replace(/[’‘`´]/g, "'")
     .replace(/\w+n't\b/g, 'not')
     .replace(GERMAN_COMPOUND, '$1 $2')
+    .replace(DAY_AND_PART, '$1 $2')
+    .replace(DAY_AND_MORNING, '$1 morgens')
     .match(/[\p{L}\p{N}]+('\p{L}+)?/gu);
   return (parts ?? []).map(part => {
     const [key = '', ending = null] = part.split("'");
@@ -46,7 +52,7 @@ function testFor(pattern: string): WordTest {
     : key => key === stem;
 }
 
-export interface Found<Meaning> {
+interface Found<Meaning> {
   /** Empty if no phrase begins there. */
   meanings: Meaning[];
   wordCount: number;
