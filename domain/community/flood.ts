@@ -2,7 +2,7 @@ import { Refused } from '../refusal';
 import { HOUR, MINUTE } from '../time/units';
 
 /** Wide enough for what a driver wrote offline, which arrives all at once. */
-export const POST_LIMITS = {
+const POST_LIMITS = {
   message: { most: 20, within: 5 * MINUTE },
   tip: { most: 10, within: HOUR },
 };

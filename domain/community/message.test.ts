@@ -24,3 +24,13 @@ test.each([
 ])('a message with %s is refused', (_fault, changes) => {
   expect(passes(changes)).toBe(false);
 });
+
+test('a run of empty lines becomes one', () => {
+  const { text } = messagePayloadSchema.parse({
+    channelId: 'general',
+    text: 'Gradina\n\n \n\n\n40 min\nLeft lane',
+    image: null,
+  });
+
+  expect(text).toBe('Gradina\n\n40 min\nLeft lane');
+});

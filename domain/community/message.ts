@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { postStatusSchema, postTextSchema } from './post';
 
-export const MAX_IMAGE_BYTES = 300_000;
+const MAX_IMAGE_BYTES = 300_000;
 /** In pixels. */
 export const MAX_IMAGE_SIDE = 1024;
 

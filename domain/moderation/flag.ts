@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { targetSchema } from './target';
 
-export const FLAGS_TO_HIDE = 3;
+const FLAGS_TO_HIDE = 3;
 
 export const flagReasonSchema = z.enum([
   'spam',
