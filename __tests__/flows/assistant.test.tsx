@@ -199,7 +199,7 @@ test('offline it says so, and a restart loses no answer, failed question or draf
   expect(await screen.findByLabelText(/^Beograd, .*°C/)).toBeOnTheScreen();
 });
 
-test('a guest sees what is left, and is offered sign-in after the tenth answer', async () => {
+test('a guest sees what is left, and after the tenth answer is offered sign-in instead of examples', async () => {
   await openAssistant();
   await screen.findByText(/^10 of 10 questions left · resets at \d\d:\d\d$/);
   await ask('Kapıkule');
@@ -207,11 +207,13 @@ test('a guest sees what is left, and is offered sign-in after the tenth answer',
   const { docs } = await db.collection('assistantQuotas').get();
   await Promise.all(docs.map(({ ref }) => ref.update({ used: 9 })));
 
-  await ask('Hamzabeyli');
+  await ask('Hello');
 
+  await screen.findByText('I have no answer to that.');
   expect(
     await screen.findByRole('button', { name: 'Sign in for 30 a day' }),
   ).toBeOnTheScreen();
+  expect(screen.queryByText('Fuel stop near Sofia')).toBeNull();
   expect(await stored('assistantQuotas')).toMatchObject([
     { used: 10 },
     { used: 10 },

@@ -22,7 +22,8 @@ import { Examples } from './Examples';
 interface Props {
   asking: boolean;
   error: unknown;
-  onAsk(text: string): void;
+  /** Absent once the day's questions are used up. */
+  onAsk?(text: string): void;
 }
 
 function Question({ text }: { text: string }) {
@@ -39,10 +40,7 @@ function Question({ text }: { text: string }) {
 function Answered({
   exchange,
   onAsk,
-}: {
-  exchange: Exchange;
-  onAsk?: Props['onAsk'];
-}) {
+}: Pick<Props, 'onAsk'> & { exchange: Exchange }) {
   const { format } = useWords();
   const now = useNow();
   return (
@@ -62,9 +60,8 @@ function Unanswered({ text, asking, error, onAsk }: Props & { text: string }) {
     <Column>
       <Question text={text} />
       <FailureNotice error={error} />
-      {asking ? (
-        <Loading />
-      ) : (
+      {asking && <Loading />}
+      {!asking && onAsk && (
         <Button
           kind="secondary"
           label={t('common.retry')}
@@ -85,7 +82,7 @@ function Welcome({ onAsk }: Pick<Props, 'onAsk'>) {
       <Text tone="neutral" style={styles.abilities}>
         {t('assistant.abilities')}
       </Text>
-      <Examples onAsk={onAsk} />
+      {onAsk && <Examples onAsk={onAsk} />}
     </Column>
   );
 }

@@ -48,6 +48,7 @@ function ClearButton() {
 export function AssistantScreen() {
   const words = useWords();
   const quota = useQuota();
+  const spent = quota?.left === 0;
   const { ask, asking, error } = useAsk();
   const isEmpty = useThread(
     ({ exchanges, unanswered }) =>
@@ -60,14 +61,18 @@ export function AssistantScreen() {
       actions={!isEmpty && <ClearButton />}
       scroll={false}
       footer={
-        quota?.left === 0 ? (
+        spent ? (
           <QuotaSpent until={quota.resetsAt} />
         ) : (
           <QuestionBar asking={asking} onAsk={ask} />
         )
       }
     >
-      <Thread asking={asking} error={error} onAsk={text => ask({ text })} />
+      <Thread
+        asking={asking}
+        error={error}
+        onAsk={spent ? undefined : text => ask({ text })}
+      />
     </Screen>
   );
 }

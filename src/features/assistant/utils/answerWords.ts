@@ -30,7 +30,7 @@ export function waitWords(
       : { figure: reason, grounds: null };
   }
   if (then) {
-    return { figure: range, grounds: `${kind}: ${then}` };
+    return { figure: range, grounds: `${kind} (${then})` };
   }
   return {
     figure: estimateText(words, estimate),
@@ -62,11 +62,9 @@ export function totalsWords(
 ): string {
   const duration = t(
     best.visits.length > 0 ? 'routes.withWaits' : 'routes.driving',
-    {
-      duration: format.duration(best.totalMin),
-    },
+    { duration: format.duration(best.totalMin) },
   );
-  return `${format.km(best.distanceKm)}, ${duration}`;
+  return `${duration}, ${format.km(best.distanceKm)}`;
 }
 
 export function vignettesWords(
