@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  getDocFromServer,
   limit,
   orderBy,
   query,
@@ -41,10 +42,18 @@ export function votesFeed(userId: string) {
   });
 }
 
-export function upvote(
+/** The rules refuse a second vote, as after signing in, but that is no failure. */
+export async function upvote(
   { db }: Backend,
   userId: string,
   tipId: string,
 ): Promise<void> {
-  return setDoc(doc(db, 'users', userId, 'votes', tipId), { counted: false });
+  const ref = doc(db, 'users', userId, 'votes', tipId);
+  try {
+    await setDoc(ref, { counted: false });
+  } catch (error) {
+    if (!(await getDocFromServer(ref)).exists()) {
+      throw error;
+    }
+  }
 }

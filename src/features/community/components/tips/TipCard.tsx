@@ -86,8 +86,10 @@ export const TipCard = memo(function PublishedTip({ tip }: { tip: Tip }) {
 
 /** The driver's own tip while it is pending, or after it was refused. */
 export function UnpublishedTipCard({ item }: { item: Posted<TipPayload> }) {
+  const { format } = useWords();
   return (
     <Card>
+      <Text variant="titleMedium">{format.country(item.payload.country)}</Text>
       <TipText {...item.payload} />
       <DeliveryStatus item={item} />
     </Card>

@@ -25,10 +25,7 @@ export function TipList() {
   });
   const sections = sort(tipsByCountry(tips, filter), ([country]) =>
     fold(format.country(country)),
-  ).map(([key, data]) => ({
-    key,
-    data,
-  }));
+  ).map(([key, data]) => ({ key, data }));
 
   return (
     <SectionList
@@ -46,7 +43,9 @@ export function TipList() {
       contentContainerStyle={[screenContent, styles.list]}
       ListHeaderComponent={
         <Column style={styles.header}>
-          <TipFilters filter={filter} onChange={setFilter} />
+          {tips.length > 0 && (
+            <TipFilters filter={filter} onChange={setFilter} />
+          )}
           <FeedStatus feed={feed} />
           {unpublished.map(item => (
             <UnpublishedTipCard key={item.id} item={item} />
@@ -58,7 +57,11 @@ export function TipList() {
           <EmptyState
             icon="lightbulb-outline"
             title={t('community.tips.none')}
-            text={t('community.tips.noneText')}
+            text={t(
+              tips.length > 0
+                ? 'community.tips.noneText'
+                : 'community.tips.beFirst',
+            )}
           />
         ) : null
       }
