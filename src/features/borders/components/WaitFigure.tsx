@@ -7,6 +7,8 @@ import { Text } from '../../../shared/components/Text';
 import { useWords } from '../../../shared/hooks/useWords';
 import { toneOfWait } from '../utils/waitWords';
 
+const TEN_HOURS_IN_MINUTES = 600;
+
 const TREND_ICONS = {
   rising: 'trending-up',
   flat: 'trending-neutral',
@@ -28,6 +30,9 @@ export function WaitFigure({
 }) {
   const { t, format } = useWords();
   const { minutes, lowerBound, trend } = estimate;
+  // Turkish "15 sa 45 dk" is too wide for a small phone in the largest type.
+  const largeVariant =
+    minutes < TEN_HOURS_IN_MINUTES ? 'displaySmall' : 'headlineLarge';
   return (
     <Row wrap={large} style={!large && styles.atTheEdge}>
       <Column gap="none">
@@ -37,9 +42,9 @@ export function WaitFigure({
           </Text>
         )}
         <Text
-          variant={large ? 'displaySmall' : 'headlineMedium'}
+          variant={large ? largeVariant : 'headlineMedium'}
           tone={lowerBound ? undefined : toneOfWait(minutes)}
-          maxFontSizeMultiplier={large ? 1 : 1.2}
+          maxFontSizeMultiplier={1.2}
         >
           {format.duration(minutes)}
         </Text>
