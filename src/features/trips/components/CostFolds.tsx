@@ -1,12 +1,13 @@
 import type { TripCost } from '@kervan/domain/costs/tripCost';
 import { withBought, type CompleteDraft } from '@kervan/domain/trips/draft';
 import type { Itineraries } from '@kervan/domain/trips/itinerary';
+import { AlertSwitch } from '../../../shared/components/AlertSwitch';
+import { useWords } from '../../../shared/hooks/useWords';
 import { BuyBeforeYouGo } from '../../costs/components/BuyBeforeYouGo';
 import { CostsByCountry } from '../../costs/components/CostsByCountry';
 import { FillUps } from '../../costs/components/FillUps';
 import type { PlanEditor } from '../hooks/usePlanEditor';
 import { OwnCosts } from './budget/OwnCosts';
-import { ReminderSwitch } from './ReminderSwitch';
 
 interface Props {
   plan: CompleteDraft;
@@ -21,6 +22,7 @@ export function CostFolds({
   itineraries,
   cost,
 }: Props) {
+  const { t } = useWords();
   const { budget, bought, vehicle } = plan;
   return (
     <>
@@ -29,7 +31,12 @@ export function CostFolds({
         bought={bought}
         onChange={ticks => tick(withBought(plan, ticks, itineraries))}
       >
-        <ReminderSwitch />
+        <AlertSwitch
+          alert="tripReminder"
+          icon="bell-outline"
+          title={t('trips.reminder.switch')}
+          detail={t('trips.reminder.detail')}
+        />
       </BuyBeforeYouGo>
       <CostsByCountry
         cost={cost}
