@@ -104,3 +104,13 @@ test('a country opens to its rules, vignettes, tolls and fuel prices', async () 
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
+
+test("a country's unpriced toll roads come after its priced ones", async () => {
+  await tap('By country');
+
+  await tap(/^Serbia, €/);
+
+  expect(screen.getAllByText(/Beograd|toll road/).at(-1)).toHaveTextContent(
+    'Other toll roads',
+  );
+});

@@ -73,7 +73,10 @@ export function tollEntries(
       words,
     ),
   );
-  return per100Km
+  if (!per100Km) {
+    return entries;
+  }
+  return per100Km.local || entries.length === 0
     ? [roadEntry(t('costs.prices.per100Km'), per100Km, words), ...entries]
-    : entries;
+    : [...entries, roadEntry(t('costs.prices.otherRoads'), per100Km, words)];
 }
