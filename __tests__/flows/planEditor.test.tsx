@@ -176,7 +176,7 @@ describe('a saved plan', () => {
     await tap('Share the plan');
 
     expect(share.mock.calls[0]?.[0].message).toMatch(
-      /^Köln → Kayseri\n.*Total: about €\d+.*17 Jul, 04:00 Köln.*Kapıkule.*Buy before you go.*asfinag/s,
+      /^Köln → Kayseri\n.*Total: about €\d+.*17 Jul, 04:00 Köln.*Kapıkule · 10\smin – .*Buy before you go.*asfinag/s,
     );
   });
 

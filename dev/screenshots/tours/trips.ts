@@ -40,6 +40,20 @@ export async function enterSummerTrip(visit: Visit) {
   await visit.see(t('costs.thereAndBack'));
 }
 
+/** Sets 04:30 on the dial, which reads where it is touched. */
+async function pickEarlyStart(visit: Visit) {
+  const { page, t } = visit;
+  await visit
+    .control(field(t('common.time')))
+    .first()
+    .click();
+  for (const figure of ['4', '30']) {
+    await page.getByText(figure, { exact: true }).last().click({ force: true });
+  }
+  await visit.tap(t('common.done'));
+  await visit.see('04:30');
+}
+
 async function editTimeline(visit: Visit) {
   const { t } = visit;
   await pickTown(visit, t('trips.stop.add'), 'Niš');
@@ -97,6 +111,7 @@ export const trips: Tour = async visit => {
   await visit.tap(t('trips.newPlan'));
   await visit.shot('plan-new');
   await enterSummerTrip(visit);
+  await pickEarlyStart(visit);
   await visit
     .control(t('trips.more', { label: t('trips.people') }))
     .click({ clickCount: 4 });

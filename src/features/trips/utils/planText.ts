@@ -29,7 +29,7 @@ function haltWords(halt: Halt, words: Words): string {
     case 'arrival':
       return halt.label;
     case 'border':
-      return `${halt.gate.name} · ${waitWords(halt.wait, words)}`;
+      return [halt.gate.name, ...waitWords(halt.wait, words)].join(' · ');
     case 'night':
       return [
         halt.stop.label,

@@ -31,9 +31,17 @@ export function planDates(plan: Draft, { format }: Words): string {
   return [dateOf('out'), dateOf('back')].flat().join(' – ');
 }
 
-/** "Allowance: 1 h 30 (10 min – 6 h)". */
-export function waitWords(wait: ExpectedWait, words: Words): string {
-  return `${words.t(`borders.kind.${wait.kind}`)}: ${roughDuration(words, wait.minutes)} (${rangeText(words, wait)})`;
+/** An allowance leads with its range, since its one figure is only for planning. */
+export function waitWords(
+  wait: ExpectedWait,
+  words: Words,
+): [figure: string, grounds: string] {
+  const kind = words.t(`borders.kind.${wait.kind}`);
+  const duration = roughDuration(words, wait.minutes);
+  const range = rangeText(words, wait);
+  return wait.kind === 'allowance'
+    ? [range, `${kind} (${words.t('trips.planned', { duration })})`]
+    : [duration, `${kind} (${range})`];
 }
 
 export function obstacleWords(

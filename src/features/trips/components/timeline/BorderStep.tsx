@@ -7,13 +7,8 @@ import { Row } from '../../../../shared/components/Layout';
 import { Notice } from '../../../../shared/components/Notice';
 import { Text } from '../../../../shared/components/Text';
 import { useWords } from '../../../../shared/hooks/useWords';
-import {
-  directionText,
-  rangeText,
-  roughDuration,
-  toneOfWait,
-} from '../../../borders/utils/waitWords';
-import { obstacleWords } from '../../utils/planWords';
+import { directionText, toneOfWait } from '../../../borders/utils/waitWords';
+import { obstacleWords, waitWords } from '../../utils/planWords';
 import { HaltRow, OnTheWay } from './Step';
 
 function WarningNotice({
@@ -50,6 +45,7 @@ export function BorderStep({ border, itinerary, onPress }: Props) {
   const { t, format } = words;
   const { gate, direction, wait, obstacle } = border;
   const chosen = itinerary.chosenGateIds.includes(gate.id);
+  const [figure, grounds] = waitWords(wait, words);
   const tone = obstacle ? 'bad' : toneOfWait(wait.minutes);
   return (
     <>
@@ -64,10 +60,9 @@ export function BorderStep({ border, itinerary, onPress }: Props) {
           <Badge
             tone={toneOfWait(wait.minutes)}
             icon="timer-sand"
-            label={roughDuration(words, wait.minutes)}
+            label={figure}
           />
-          <Text>{t(`borders.kind.${wait.kind}`)}</Text>
-          <Text>({rangeText(words, wait)})</Text>
+          <Text>{grounds}</Text>
         </Row>
         <Text variant="bodySmall" tone="neutral">
           {directionText(words, gate, direction)} ·{' '}

@@ -48,7 +48,7 @@ function ChoiceDetails({
       <Text
         variant="bodySmall"
         tone="neutral"
-      >{`${directionText(words, gate, direction)}\n${waitWords(wait, words)}`}</Text>
+      >{`${directionText(words, gate, direction)}\n${waitWords(wait, words).join(' · ')}`}</Text>
     </>
   );
 }
