@@ -30,7 +30,8 @@ service cloud.firestore {
     function isModerator() {
       return request.auth != null
         && request.auth.token.get('moderator', false) == true
-        && ownProfile().role == 'moderator';
+        && ownProfile().role == 'moderator'
+        && mayPost(request.auth.uid);
     }
 
     // What is being written
@@ -135,7 +136,9 @@ service cloud.firestore {
             && isText(saved.name, 80)
             && saved.name.trim().size() > 0
             && (saved.gateId == null || isText(saved.gateId, 40))
-            && saved.route.polyline is string
+            && saved.route.size() <= 30
+            && isText(saved.route.polyline, 600000)
+            && saved.route.get('steps', []).size() <= 5000
             && saved.route.distanceKm is number
             && saved.route.durationMin is number
             && saved.createdAt is int;

@@ -10,7 +10,7 @@ import {
 } from 'firebase/firestore';
 import { newProfile } from '@kervan/domain/accounts/profile';
 import { DEFAULT_VEHICLE } from '@kervan/domain/vehicle';
-import { as, type Person } from './people';
+import { as, seed, type Person } from './people';
 
 const strangers: Person[] = ['guest', 'other', 'moderator'];
 const ownProfile = (person: Person) => doc(as(person), 'users', person);
@@ -79,3 +79,15 @@ test.each<Person>(['newcomer', 'owner'])(
 
 test('the owner cannot delete their profile', () =>
   assertFails(deleteDoc(ownProfile('owner'))));
+
+test('a banned moderator loses the queue', async () => {
+  await seed({
+    'users/moderator': {
+      ...newProfile(0),
+      role: 'moderator',
+      bannedUntil: 2 * Date.now(),
+    },
+  });
+
+  await assertFails(getDocs(collection(as('moderator'), 'moderationQueue')));
+});

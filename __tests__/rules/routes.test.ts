@@ -55,3 +55,8 @@ test.each([
 ])('a route with %s is refused', (_fault, changes) =>
   assertFails(save('owner', changes)),
 );
+
+test('a route with an oversized line is refused', () =>
+  assertFails(
+    save('owner', { route: { ...saved.route, polyline: 'x'.repeat(600_001) } }),
+  ));
