@@ -1,7 +1,10 @@
 import { Command } from 'commander';
 import { MINUTE } from '@kervan/domain/time/units';
 import { checkCameras } from '../../backend/cameras/checkCameras';
-import { scheduledRefresh } from '../../backend/waits/refresh';
+import {
+  REFRESH_EVERY_MINUTES,
+  scheduledRefresh,
+} from '../../backend/waits/refresh';
 import { run } from '../../scripts/project';
 import { loopbackFetch } from '../functions/loopbackFetch';
 import { addSamples } from '../samples/addSamples';
@@ -47,7 +50,7 @@ async function develop(): Promise<void> {
   ]);
   await startPreview(devStack, { watch: true });
   keepWaitsComing(admin.db, devStack);
-  setInterval(() => runScheduledJobs(admin), MINUTE);
+  setInterval(() => runScheduledJobs(admin), REFRESH_EVERY_MINUTES * MINUTE);
 
   console.log(`
 Kervan is running. Ctrl-C stops it.
