@@ -1,17 +1,16 @@
 // Checks a request's places and finds where each joins the roads.
 import { pairs } from 'd3-array';
 import { sidesOf } from '@kervan/domain/gates/gate';
-import { kmBetween, type Place } from '@kervan/domain/geo';
+import type { Place } from '@kervan/domain/geo';
 import type {
-  JourneyRequest,
+  RouteRequest,
   RoutingFailure,
 } from '@kervan/domain/routes/requests';
+import { isSamePlace, placesInOrder } from '@kervan/domain/routes/stops';
 import { bundledGates } from '../gates/catalogue';
 import { gateSequences } from './regions';
 import type { Roads } from './roads';
 import type { Located } from './track';
-
-const SAME_PLACE_KM = 0.05;
 
 /** From one of the driver's places to the next. */
 export type Hop = [Located, Located];
@@ -23,20 +22,22 @@ export function failure(
   return { ok: false, reason, subject };
 }
 
-async function locate(roads: Roads, place: Place): Promise<Located | null> {
+async function locate(
+  roads: Roads,
+  place: Place,
+  heading: number | null = null,
+): Promise<Located | null> {
   const country = roads.countryAt(place);
   if (!country) {
     return null;
   }
   const access = await roads.accessTo(place, country);
-  return access && { ...place, country, access };
+  return access && { ...place, country, access, heading };
 }
 
 /** A gate chosen as a place lies on the border, so it is put on the side of its neighbour. */
 function onSideOf(neighbour: Located, place: Located): Located {
-  const gate = bundledGates.find(
-    candidate => kmBetween(candidate, place) < SAME_PLACE_KM,
-  );
+  const gate = bundledGates.find(candidate => isSamePlace(candidate, place));
   if (!gate) {
     return place;
   }
@@ -57,15 +58,16 @@ function onSideOf(neighbour: Located, place: Located): Located {
 
 export async function hopsOf(
   roads: Roads,
-  { origin, stops, destination }: JourneyRequest,
+  request: RouteRequest,
 ): Promise<Hop[] | RoutingFailure> {
-  const places = [origin, ...stops, destination];
-  if (places.every(place => kmBetween(origin, place) < SAME_PLACE_KM)) {
-    return failure('samePlace', destination.label);
+  const places = placesInOrder(request);
+  if (places.every(place => isSamePlace(request.origin, place))) {
+    return failure('samePlace', request.destination.label);
   }
   const located: Located[] = [];
-  for (const place of places) {
-    const found = await locate(roads, place);
+  for (const [index, place] of places.entries()) {
+    const heading = index === 0 ? request.heading : null;
+    const found = await locate(roads, place, heading);
     if (!found) {
       return failure('outsideArea', place.label);
     }

@@ -19,7 +19,11 @@ export interface Piece extends PathPiece {
 }
 
 /** A place with its country, and the point at which it joins the roads. */
-export type Located = Town & { access: Point };
+export type Located = Town & {
+  access: Point;
+  /** Known only for a driver who is under way. */
+  heading: number | null;
+};
 export type LegEnd = Located | GatePass;
 
 /** The speed that each vehicle keeps up on an open motorway. */
@@ -61,18 +65,26 @@ interface Terminal {
   atGate: boolean;
 }
 
+/** The default network's straight lines say nothing of which way the real road runs. */
+function headingAt({ precision }: Roads, end: LegEnd): number | undefined {
+  const heading = isGate(end) ? headingThrough(end) : end.heading;
+  return precision === 'street' && heading !== null
+    ? Math.round(heading)
+    : undefined;
+}
+
 function terminalOf(
   roads: Roads,
   end: LegEnd,
   role: 'start' | 'finish',
 ): Terminal {
   const point = pointOf(end);
+  const heading = headingAt(roads, end);
   if (!isGate(end)) {
-    return { point, waypoint: end.access, country: end.country, atGate: false };
+    const waypoint = { ...end.access, heading };
+    return { point, waypoint, country: end.country, atGate: false };
   }
   const sides = sidesOf(end.gate, end.direction);
-  const heading =
-    roads.precision === 'street' ? headingThrough(end) : undefined;
   return {
     point,
     waypoint: {

@@ -29,6 +29,8 @@ export type JourneyRequest = z.infer<typeof journeyRequestSchema>;
 export const routeRequestSchema = journeyRequestSchema.extend({
   /** Exactly the gates of the chosen option, in order. */
   gateIds: z.array(gateIdSchema).max((MAX_STOPS + 1) * MAX_GATES_BETWEEN_STOPS),
+  /** Which way a driver under way is facing at the origin, in degrees from north. */
+  heading: z.number().min(0).max(360).nullish(),
 });
 export type RouteRequest = z.infer<typeof routeRequestSchema>;
 

@@ -2,6 +2,7 @@
 import { rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import type { Point } from '@kervan/domain/geo';
+import { pointAlong } from '@kervan/domain/geometry';
 import { bundledGate } from '../../backend/gates/catalogue';
 import { openPlaces } from '../../backend/places/places';
 import { readGenerated, ROADS } from '../../backend/routing/generated';
@@ -80,6 +81,25 @@ test('a street-level route has real turns and posted limits', async () => {
     },
   });
 });
+
+test.each([
+  { facing: 'its road', heading: 190.4, firstTurn: 'left' },
+  { facing: 'away from it', heading: 10.4, firstTurn: 'uturn' },
+])(
+  'a new route begins straight ahead of a driver facing $facing',
+  async ({ heading, firstTurn }) => {
+    const reply = await routing.planRoute({
+      origin: { ...pointAlong({ from: corner, to: home }, 0.5), label: 'Here' },
+      destination: { ...plaza, label: 'End' },
+      stops: [],
+      vehicleClass: 'car',
+      gateIds: [],
+      heading,
+    });
+
+    expect(reply).toHaveProperty('route.steps.1.modifier', firstTurn);
+  },
+);
 
 test('a leg cannot slip through a gate', async () => {
   const { engine, barriers } = await openRoads(generatedDir);
