@@ -85,3 +85,17 @@ test('French toll roads are counted by the kilometre', async () => {
   expect(tolls).toEqual([]);
   expect(stretches[0].tolledKm).toBeGreaterThan(400);
 });
+
+test.each([
+  ['Kadıköy', ['tr-bosphorus-bridge']],
+  ['Üsküdar', ['tr-bosphorus-bridge']],
+  ['Beşiktaş', []],
+  ['Eceabat', []],
+])(
+  'the way from Edirne to %s takes a bridge only to cross the water',
+  async (town, bridges) => {
+    const ids = idsOf(await routeBetween('Edirne', town));
+
+    expect(ids.filter(id => id.endsWith('bridge'))).toEqual(bridges);
+  },
+);

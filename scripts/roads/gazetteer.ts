@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { countrySchema, type Country } from '@kervan/domain/countries';
 import { searchKey, spellingsOf } from '../../backend/places/searchKey';
 import type { GazetteerTown } from '../../backend/routing/generated';
+import { DISTRICTS } from './districts';
 import { LOCAL_NAMES, OTHER_NAMES, PROVINCES } from './localNames';
 
 const recordSchema = z.object({
@@ -124,7 +125,7 @@ export async function buildGazetteer(): Promise<GazetteerTown[]> {
       (population >= SMALLEST_KEPT || KEPT_WHOLE.includes(country)),
   );
   const seats = rollup(records, seatOf, provinceKey);
-  return records.map(record => {
+  const towns = records.map(record => {
     const { lat, lng, country, region } = record;
     const seat = seats.get(provinceKey(record));
     return {
@@ -137,4 +138,5 @@ export async function buildGazetteer(): Promise<GazetteerTown[]> {
       aliases: aliasesOf(record),
     };
   });
+  return [...towns, ...DISTRICTS];
 }

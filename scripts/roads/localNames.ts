@@ -1,5 +1,5 @@
 // What GeoNames' list of towns lacks: the names on the road signs where it gives
-// the English one, and the provinces that are not named after their seat.
+// another one, and the provinces that are not named after their seat.
 import type { Country } from '@kervan/domain/countries';
 
 type NamesByCountry = Partial<Record<Country, Record<string, string>>>;
@@ -10,7 +10,7 @@ export const LOCAL_NAMES: NamesByCountry = {
   BE: { Brussels: 'Bruxelles', Ostend: 'Oostende' },
   CH: { Sitten: 'Sion' },
   CZ: { Prague: 'Praha', Pilsen: 'Plzeň' },
-  DE: { Munich: 'München' },
+  DE: { Munich: 'München', Lubnjow: 'Lübbenau' },
   DK: { Copenhagen: 'København', Århus: 'Aarhus' },
   FR: { Dunkirk: 'Dunkerque' },
   GR: { Athens: 'Athína' },
@@ -22,7 +22,10 @@ export const LOCAL_NAMES: NamesByCountry = {
   PL: { Warsaw: 'Warszawa' },
   RO: { Bucharest: 'București' },
   RS: { Belgrade: 'Beograd', Knjazevac: 'Knjaževac' },
-  TR: { Istanbul: 'İstanbul' },
+  TR: {
+    Istanbul: 'İstanbul', Umraniye: 'Ümraniye', İnegol: 'İnegöl', Cimin: 'Üzümlü',
+    'Şebin Karahisar': 'Şebinkarahisar',
+  },
 };
 
 /** Turkish and German names along the way, by the local one. */
