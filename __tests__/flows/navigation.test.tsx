@@ -81,6 +81,18 @@ describe('a signed-in driver', () => {
     expect(phone.location.watched).toBe(false);
   });
 
+  test('who ends navigation offline leaves no position on the server, even after a restart', async () => {
+    await expectOnServer(driverId, { state: 'active' });
+    await setReception('airplane');
+    await tap('End navigation');
+    await tap('End');
+
+    await relaunch();
+    await setReception('good');
+
+    await expectOnServer(driverId, { state: 'ended', lastLat: null });
+  });
+
   test('who ends navigation frees the screen and the GPS for good', async () => {
     expect(phone.display.keptAwake).toBe(true);
     expect(phone.location.ongoingNotices).toHaveLength(1);

@@ -80,6 +80,10 @@ export function needsSaving(
   );
 }
 
+export function withoutPosition(session: NavSession): NavSession {
+  return { ...session, progress: { ...session.progress, movement: null } };
+}
+
 /** Stored at users/{userId}/navSessions/current. An ended drive leaves no position behind. */
 export function recordOf({ routeId, state, progress, updatedAt }: NavSession) {
   const position = state === 'ended' ? null : progress.movement?.last;

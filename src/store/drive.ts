@@ -10,6 +10,7 @@ import {
   needsSaving,
   newSession,
   onNewRoute,
+  withoutPosition,
   type NavSession,
 } from '@kervan/domain/navigation/session';
 import { routeSchema, type Route } from '@kervan/domain/routes/route';
@@ -33,7 +34,8 @@ const routeStore = createPhoneStore(
   }),
   { saved: null },
 );
-const sessionStore = createPhoneStore(
+/** An ended session stays until the server has heard of its end. */
+export const useSavedSession = createPhoneStore(
   'navSession',
   z.object({ saved: navSessionSchema.nullable() }),
   { saved: null },
@@ -43,7 +45,9 @@ function setDrive(drive: Drive | null): void {
   useDrive.setState({ drive });
   if (!drive || drive.session.state === 'ended') {
     routeStore.reset();
-    sessionStore.reset();
+    useSavedSession.setState({
+      saved: drive && withoutPosition(drive.session),
+    });
     return;
   }
   const { course, session } = drive;
@@ -52,14 +56,14 @@ function setDrive(drive: Drive | null): void {
       saved: { id: session.routeId, route: course.route },
     });
   }
-  if (needsSaving(session, sessionStore.getState().saved)) {
-    sessionStore.setState({ saved: session });
+  if (needsSaving(session, useSavedSession.getState().saved)) {
+    useSavedSession.setState({ saved: session });
   }
 }
 
 function savedDrive(): Drive | null {
   const { saved } = routeStore.getState();
-  const { saved: session } = sessionStore.getState();
+  const { saved: session } = useSavedSession.getState();
   if (!saved || !session) {
     return null;
   }
@@ -74,8 +78,13 @@ function savedDrive(): Drive | null {
 
 export const driveStore = {
   async load() {
-    await Promise.all([routeStore.load(), sessionStore.load()]);
-    setDrive(savedDrive());
+    await Promise.all([routeStore.load(), useSavedSession.load()]);
+    const drive = savedDrive();
+    if (drive) {
+      setDrive(drive);
+    } else {
+      useDrive.setState({ drive });
+    }
   },
   reset: () => setDrive(null),
 };
@@ -103,6 +112,15 @@ export function updateSession(changes: Partial<NavSession>): void {
   if (drive) {
     const session = { ...drive.session, ...changes, updatedAt: Date.now() };
     setDrive({ ...drive, session });
+  }
+}
+
+export function sessionUploaded(session: NavSession): void {
+  if (
+    session.state === 'ended' &&
+    useSavedSession.getState().saved === session
+  ) {
+    useSavedSession.reset();
   }
 }
 

@@ -1,16 +1,17 @@
 import { useEffect } from 'react';
+import type { NavSession } from '@kervan/domain/navigation/session';
 import { MINUTE } from '@kervan/domain/time/units';
 import { useOnline } from '../../../shared/hooks/useOnline';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { logFailure } from '../../../shared/utils/log';
-import { useDrive, type Drive } from '../../../store/drive';
+import { sessionUploaded, useSavedSession } from '../../../store/drive';
 import { useDriverId } from '../../../store/session';
 import { uploadSession } from '../api/sessions';
 
 /** Resuming needs only the phone's copy, and every write to Firestore is paid for. */
 const UPLOAD_EVERY = 5 * MINUTE;
 
-function versionOf({ session: { routeId, state, updatedAt } }: Drive): string {
+function versionOf({ routeId, state, updatedAt }: NavSession): string {
   return [routeId, state, Math.floor(updatedAt / UPLOAD_EVERY)].join();
 }
 
@@ -19,12 +20,13 @@ export function useSessionUpload(): void {
   const { backend } = useServices();
   const driverId = useDriverId();
   const online = useOnline();
-  const version = useDrive(({ drive }) => drive && versionOf(drive));
+  const version = useSavedSession(({ saved }) => saved && versionOf(saved));
 
   useEffect(() => {
-    const { drive } = useDrive.getState();
-    if (drive && driverId && online) {
-      uploadSession(backend, driverId, drive.session).catch(
+    const { saved } = useSavedSession.getState();
+    if (saved && driverId && online) {
+      uploadSession(backend, driverId, saved).then(
+        () => sessionUploaded(saved),
         logFailure('Uploading the navigation session'),
       );
     }
