@@ -68,6 +68,14 @@ test('a silent gate is labelled and mentioned, but not recommended', async () =>
   ).toBeOnTheScreen();
 });
 
+test('with no waits known at all, the answer is the shortest drive and not a tie', async () => {
+  await planFromSofia();
+
+  expect(
+    screen.getByRole('heading', { name: 'Keep to Kapıkule' }),
+  ).toBeOnTheScreen();
+});
+
 test('"Route via this gate" arrives with the gate set', async () => {
   await launch();
   await openGate('Dereköy');

@@ -79,6 +79,21 @@ interface AdviceFacts
   keptGateIds: string[];
 }
 
+/**
+ * The shortest drive has won for want of figures: a silent way scores better
+ * still, or its rival's wait is only an allowance, which proves no saving or tie.
+ */
+export function winsByDefault({
+  reason,
+  mayBeQuicker,
+}: Pick<AdviceFacts, 'reason' | 'mayBeQuicker'>): boolean {
+  const isShortest = !reason || reason.moreDrivingMin <= 0;
+  const rivalIsSilent = reason?.avoids.some(
+    ({ wait }) => wait.kind === 'allowance',
+  );
+  return isShortest && Boolean(mayBeQuicker || rivalIsSilent);
+}
+
 /** Which gate to take, and why. */
 export function adviceText(
   words: Words,
@@ -94,8 +109,7 @@ export function adviceText(
   if (visits.length === 0) {
     return { headline: t('routes.advice.noGates') };
   }
-  // Beating some slow way is no reason, while a silent one scores better still.
-  if (mayBeQuicker && (!reason || reason.moreDrivingMin <= 0)) {
+  if (winsByDefault({ reason, mayBeQuicker })) {
     return {
       headline: t('routes.advice.keepTo', { gates: gateNames(visits) }),
       why: t('routes.advice.keepToWhy'),

@@ -13,7 +13,7 @@ import { useOnline } from '../../../../shared/hooks/useOnline';
 import { useWords } from '../../../../shared/hooks/useWords';
 import type { IconName } from '../../../../shared/types/icon';
 import { planOnFrom } from '../../../../store/planner';
-import { comparisonValues } from '../../utils/adviceWords';
+import { comparisonValues, winsByDefault } from '../../utils/adviceWords';
 
 function Caveat({
   icon,
@@ -61,9 +61,9 @@ function LookAgain() {
 export function Caveats({ advice }: { advice: Advice }) {
   const words = useWords();
   const { reason, mayBeQuicker, betterOnArrival, lookAgainAt } = advice;
-  // The headline has said so already, if that is the tie.
-  const nearTie =
-    advice.nearTie?.against === reason?.against ? null : advice.nearTie;
+  const tieIsHeadline =
+    advice.nearTie?.against === reason?.against && !winsByDefault(advice);
+  const nearTie = tieIsHeadline ? null : advice.nearTie;
   const say = (
     sentence: 'nearTie' | 'mayBeQuicker' | 'betterOnArrival',
     comparison: Comparison,
