@@ -21,3 +21,11 @@ test('the default network gives the general limits of the country that the drive
   });
   expect(speedLimitAt(course, borderKm + 1)).toMatchObject({ country: 'TR' });
 });
+
+test("a truck is not shown a car's general limits", async () => {
+  const route = await routeBetween('Sofia', 'Plovdiv', {
+    vehicleClass: 'truck',
+  });
+
+  expect(speedLimitAt(courseOf(route), 50)).toBeNull();
+});

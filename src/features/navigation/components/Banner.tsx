@@ -13,7 +13,7 @@ import type { IconName } from '../../../shared/types/icon';
 import { useGates } from '../../borders/hooks/useGates';
 import { distanceText } from '../utils/distanceWords';
 import { stepIcon } from '../utils/stepIcon';
-import { actionText } from '../utils/stepWords';
+import { actionText, roadName } from '../utils/stepWords';
 
 /** A step that follows this closely is shown with the one before it. */
 const CLOSE_BEHIND_KM = 0.2;
@@ -43,7 +43,8 @@ function NextTurn({ route, progress: { stepIndex, atKm } }: Props) {
   const names = { route, gates: useGates().data ?? [] };
   const step = stepAt(route, stepIndex + 1);
   const after = route.steps[stepIndex + 2];
-  const { road, towards } = step;
+  const { towards } = step;
+  const road = roadName(words, step);
   const way = [road, towards && t('navigation.towards', { towards })].filter(
     Boolean,
   );
@@ -69,7 +70,8 @@ function NextTurn({ route, progress: { stepIndex, atKm } }: Props) {
 function PresentRoad({ route, progress: { stepIndex, atKm } }: Props) {
   const words = useWords();
   const { t, format } = words;
-  const { road, towards } = stepAt(route, stepIndex);
+  const present = stepAt(route, stepIndex);
+  const road = roadName(words, present);
   const border = route.steps.find(
     (step, index) => step.kind === 'border' && index > stepIndex,
   )?.border;
@@ -81,7 +83,7 @@ function PresentRoad({ route, progress: { stepIndex, atKm } }: Props) {
         </Text>
       )}
       <Text variant="titleLarge" role="heading">
-        {t('navigation.towards', { towards })}
+        {t('navigation.towards', { towards: present.towards })}
       </Text>
       {border && (
         <Text>

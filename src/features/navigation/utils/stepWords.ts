@@ -55,8 +55,18 @@ export function actionText(
   }
 }
 
+/** A bare number would be taken for a distance or a speed. */
+export function roadName({ t }: Words, { road }: Step): string | null {
+  return road && /^\d+$/.test(road)
+    ? t('navigation.numberedRoad', { number: road })
+    : road;
+}
+
 /** "Follow A1 towards Plovdiv". Null if the step names neither. */
-function wayText({ t }: Words, { road, towards }: Step): string | null {
+function wayText(words: Words, step: Step): string | null {
+  const { t } = words;
+  const { towards } = step;
+  const road = roadName(words, step);
   if (road && towards) {
     return t('navigation.say.roadTowards', { road, towards });
   }
