@@ -3,6 +3,7 @@
 import { cross, range } from 'd3-array';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Point } from '@kervan/domain/geo';
+import { KM_PER_DEGREE } from '@kervan/domain/geometry';
 import {
   endOf,
   FORECAST_REACH_KM,
@@ -11,7 +12,6 @@ import {
 } from '@kervan/domain/weather/forecast';
 
 export const FORECASTS = 'forecasts';
-const KM_PER_DEGREE = 111;
 
 const cellOf = ({ lat, lng }: Point) => `${Math.floor(lat)},${Math.floor(lng)}`;
 

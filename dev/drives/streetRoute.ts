@@ -13,7 +13,7 @@ export type Street = Pick<Step, 'kind'> &
   Partial<Step> & { km: number; heading: number; kmh: number };
 
 // prettier-ignore
-export const ACROSS_TOWN: Street[] = [
+const ACROSS_TOWN: Street[] = [
   { kind: 'depart', road: 'Ulitsa Rodopi', km: 0.6, heading: 0, kmh: 50 },
   { kind: 'turn', modifier: 'right', road: 'Bulevard Maritsa', km: 1.5, heading: 90, kmh: 70 },
   { kind: 'roundabout', exit: 3, km: 0.06, heading: 0, kmh: 30 },

@@ -1,6 +1,7 @@
 import polyline from '@mapbox/polyline';
 import { pairs } from 'd3-array';
 import { kmBetween, type Point } from '../geo';
+import { pointAlong } from '../geometry';
 
 export function encodeLine(points: Point[]): string {
   return polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
@@ -14,17 +15,13 @@ export function decodeLine(encoded: string, decimals = 5): Point[] {
 export function endOfLine(line: Point[], km: number): Point[] {
   const backwards = line.slice(-1);
   let kmLeft = km;
-  for (const [to, from] of pairs([...line].reverse())) {
+  for (const [from, to] of pairs([...line].reverse())) {
     const length = kmBetween(from, to);
     if (length > kmLeft) {
-      const share = kmLeft / length;
-      backwards.push({
-        lat: to.lat + (from.lat - to.lat) * share,
-        lng: to.lng + (from.lng - to.lng) * share,
-      });
+      backwards.push(pointAlong({ from, to }, kmLeft / length));
       break;
     }
-    backwards.push(from);
+    backwards.push(to);
     kmLeft -= length;
   }
   return backwards.reverse();

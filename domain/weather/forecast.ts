@@ -12,7 +12,7 @@ import {
 
 export const FORECAST_REACH_KM = 40;
 /** MET Norway looks nine to ten days ahead. */
-export const FORECAST_HORIZON = 11 * DAY;
+const FORECAST_HORIZON = 11 * DAY;
 /** Its later days come in steps this long. A longer one is a gap. */
 const LONGEST_STEP = 6 * HOUR;
 
