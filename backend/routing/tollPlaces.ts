@@ -59,6 +59,7 @@ export const TOLL_PLACES: Record<TollSectionId, TollPlace> = {
   'mk-stobi': passage([41.72, 21.78], [41.48, 22.1]),
   'mk-demir-kapija': passage([41.48, 22.1], [41.32, 22.42]),
   'mk-gevgelija': passage([41.3, 22.44], [41.14, 22.52]),
+  'pl-a1-gdansk-torun': run([54.23, 18.61], [54.04, 18.66], [53.73, 18.63], [53.46, 18.61], [53.42, 18.73], [53.11, 18.74], [52.98, 18.72]),
   'pl-a2-swiecko-konin': run([52.33, 14.83], [52.3, 15.54], [52.36, 16.1], [52.35, 16.9], [52.31, 17.55], [52.16, 18.22]),
   'pl-a4-katowice-krakow': run([50.23, 19.08], [50.15, 19.4], [50.08, 19.82]),
   'ro-calafat-vidin': { kind: 'gate', gateId: 'vidin' },

@@ -99,3 +99,9 @@ test.each([
     expect(ids.filter(id => id.endsWith('bridge'))).toEqual(bridges);
   },
 );
+
+test('the way south from Gdańsk uses the tolled part of the A1', async () => {
+  expect(sharesOf(await routeBetween('Gdańsk', 'Łódź'))).toEqual({
+    'pl-a1-gdansk-torun': 1,
+  });
+});

@@ -31,6 +31,7 @@ export const tollSectionIdSchema = z.enum([
   'mk-stobi',
   'mk-demir-kapija',
   'mk-gevgelija',
+  'pl-a1-gdansk-torun',
   'pl-a2-swiecko-konin',
   'pl-a4-katowice-krakow',
   'ro-calafat-vidin',
