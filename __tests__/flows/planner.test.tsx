@@ -61,7 +61,7 @@ test('a silent gate is labelled and mentioned, but not recommended', async () =>
     screen.getByText(/may be quicker, but no live figure/),
   ).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Hamzabeyli' })).toHaveTextContent(
-    /Allowance · Low confidence/,
+    /Allowance · \d+\skm/,
   );
   expect(
     screen.getByRole('heading', { name: 'Keep to Kapıkule' }),

@@ -55,6 +55,8 @@ export const planner: Tour = async visit => {
   await choosePlace(visit, t('routes.to'), 'Kayseri');
   await visit.see(t('routes.advice.corridors'));
   await visit.shot('planner', { whole: true });
+  await visit.tap(new RegExp(`^${t('routes.advice.corridors')}`));
+  await visit.shot('planner-corridors');
   await visit.tap(t('routes.enlargeMap'));
   await visit.shot('planner-map');
   await visit.tap(t('routes.shrinkMap'));

@@ -149,6 +149,13 @@ export function basisText(
   return `${t(`borders.kind.${kind}`)} · ${t(`borders.confidence.${confidence}`)}`;
 }
 
+/** For lists of options, which need not repeat that an allowance is unsure. */
+export function briefBasisText(words: Words, wait: ExpectedWait): string {
+  return wait.kind === 'allowance'
+    ? words.t('borders.kind.allowance')
+    : basisText(words, wait);
+}
+
 /** Only what has been observed gets a queue's colour. */
 export function toneOfExpected({ kind, minutes }: ExpectedWait): Tone {
   return kind === 'live' ? toneOfWait(minutes) : 'neutral';

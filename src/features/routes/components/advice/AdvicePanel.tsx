@@ -37,6 +37,8 @@ export function AdvicePanel({ journey, choice, outline, conditions }: Props) {
   const passportsMatter = [...leftOut, ...offered].some(
     ({ gate }) => gate.passportLimited,
   );
+  const withChoice = borders.filter(({ offers }) => offers.length > 1);
+  const onlyOne = withChoice.length === 1;
   const access = (
     <>
       <LeftOutGates gates={leftOut} lane={lane} />
@@ -69,11 +71,14 @@ export function AdvicePanel({ journey, choice, outline, conditions }: Props) {
       <OwnGateNotices choice={choice} lane={lane} />
       <GateWaits visits={best.visits} conditions={conditions} />
       <Caveats advice={advice} />
-      {borders
-        .filter(({ offers }) => offers.length > 1)
-        .map(border => (
-          <BorderOptions key={border.into} border={border} chosen={best} />
-        ))}
+      {withChoice.map(border => (
+        <BorderOptions
+          key={`${border.into} ${onlyOne}`}
+          border={border}
+          chosen={best}
+          startsOpen={onlyOne}
+        />
+      ))}
       {corridors.length > 1 && (
         <CorridorOptions journey={journey} offers={corridors} />
       )}

@@ -3,12 +3,15 @@ import { useState } from 'react';
 import type { BorderOffers, GateOffer } from '@kervan/domain/routes/choice';
 import { compare } from '@kervan/domain/routes/comparison';
 import type { ScoredOption } from '@kervan/domain/routes/scoring';
-import { RowsCard } from '../../../../shared/components/Card';
-import { Section } from '../../../../shared/components/Section';
+import { Fold } from '../../../../shared/components/Fold';
 import { Text } from '../../../../shared/components/Text';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { MoreGatesButton } from '../../../borders/components/list/MoreGatesButton';
-import { basisText, toneOfExpected, waitText } from '../../utils/adviceWords';
+import {
+  briefBasisText,
+  toneOfExpected,
+  waitText,
+} from '../../utils/adviceWords';
 import { OfferRow, WaitLines } from './OfferRow';
 import { minutesOf, TimeBar, type BarPart } from './TimeBar';
 
@@ -80,7 +83,7 @@ function GateOption({
           ` · ${t('routes.advice.elsewhere', { duration: format.duration(elsewhereMin) })}`}
       </Text>
       <Text variant="bodySmall" tone="neutral">
-        {basisText(words, wait)} · {format.km(offer.scored.distanceKm)}
+        {briefBasisText(words, wait)} · {format.km(offer.scored.distanceKm)}
       </Text>
       <WaitLines visits={alsoChanged} />
     </OfferRow>
@@ -91,9 +94,11 @@ function GateOption({
 export function BorderOptions({
   border,
   chosen,
+  startsOpen,
 }: {
   border: BorderOffers;
   chosen: ScoredOption;
+  startsOpen: boolean;
 }) {
   const { t, format } = useWords();
   const [unfolded, setUnfolded] = useState(false);
@@ -110,26 +115,28 @@ export function BorderOptions({
   const rows = shown.map(offer => rowOf(offer, shown));
   const fullMinutes = max(rows, ({ parts }) => minutesOf(parts)) ?? 0;
   return (
-    <Section
+    <Fold
+      rows
+      icon="boom-gate"
+      startsOpen={startsOpen}
       title={t('routes.advice.gatesInto', { country: format.country(into) })}
+      detail={main.map(({ visit }) => visit.gate.name).join(', ')}
     >
-      <RowsCard>
-        {rows.map(row => (
-          <GateOption
-            key={row.offer.visit.gate.id}
-            {...row}
-            fullMinutes={fullMinutes}
-            chosen={chosen}
-          />
-        ))}
-        {offers.length > main.length && (
-          <MoreGatesButton
-            count={offers.length - main.length}
-            unfolded={unfolded}
-            onChange={setUnfolded}
-          />
-        )}
-      </RowsCard>
-    </Section>
+      {rows.map(row => (
+        <GateOption
+          key={row.offer.visit.gate.id}
+          {...row}
+          fullMinutes={fullMinutes}
+          chosen={chosen}
+        />
+      ))}
+      {offers.length > main.length && (
+        <MoreGatesButton
+          count={offers.length - main.length}
+          unfolded={unfolded}
+          onChange={setUnfolded}
+        />
+      )}
+    </Fold>
   );
 }

@@ -3,9 +3,8 @@ import { useMemo } from 'react';
 import type { CorridorOffer } from '@kervan/domain/routes/choice';
 import type { Journey } from '@kervan/domain/routes/journey';
 import { outlineOf } from '@kervan/domain/routes/outline';
-import { RowsCard } from '../../../../shared/components/Card';
+import { Fold } from '../../../../shared/components/Fold';
 import { Column } from '../../../../shared/components/Layout';
-import { Section } from '../../../../shared/components/Section';
 import { Text } from '../../../../shared/components/Text';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { useCountriesOn } from '../../hooks/useCountriesOn';
@@ -72,20 +71,26 @@ export function CorridorOptions({
   journey: Journey;
   offers: CorridorOffer[];
 }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const fullMinutes = max(offers, ({ scored }) => scored.totalMin) ?? 0;
   return (
-    <Section title={t('routes.advice.corridors')}>
-      <RowsCard>
-        {offers.map(offer => (
-          <CorridorOption
-            key={offer.via.join()}
-            journey={journey}
-            offer={offer}
-            fullMinutes={fullMinutes}
-          />
-        ))}
-      </RowsCard>
-    </Section>
+    <Fold
+      rows
+      icon="call-split"
+      title={t('routes.advice.corridors')}
+      detail={offers
+        .flatMap(({ via }) => via.slice(-1))
+        .map(format.country)
+        .join(', ')}
+    >
+      {offers.map(offer => (
+        <CorridorOption
+          key={offer.via.join()}
+          journey={journey}
+          offer={offer}
+          fullMinutes={fullMinutes}
+        />
+      ))}
+    </Fold>
   );
 }

@@ -10,14 +10,14 @@ import { Text } from '../../../../shared/components/Text';
 import { space } from '../../../../shared/constants/theme';
 import { useWords } from '../../../../shared/hooks/useWords';
 import { changePlanner } from '../../../../store/planner';
-import { basisText, waitText } from '../../utils/adviceWords';
+import { briefBasisText, waitText } from '../../utils/adviceWords';
 
-/** "Tabanovce: about 45 min · Allowance · Low confidence", a line a gate. */
+/** "Tabanovce: about 45 min · Allowance", a line a gate. */
 export function WaitLines({ visits }: { visits: GateVisit[] }) {
   const words = useWords();
   return visits.map(({ gate, wait }, index) => (
     <Text key={index} variant="bodySmall" tone="neutral">
-      {gate.name}: {waitText(words, wait)} · {basisText(words, wait)}
+      {gate.name}: {waitText(words, wait)} · {briefBasisText(words, wait)}
     </Text>
   ));
 }
