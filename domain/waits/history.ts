@@ -76,11 +76,6 @@ export function readingsIn(days: HistoryDay[], series: Series): Reading[] {
   );
 }
 
-/** The two documents that `pastHours` needs, however long the history is. */
-export function recentHistoryIds(gateId: string, now: number): string[] {
-  return [historyDayId(gateId, now - DAY), historyDayId(gateId, now)];
-}
-
 export interface PastHour {
   at: number;
   /** Null where nothing was observed. */

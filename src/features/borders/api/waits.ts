@@ -1,7 +1,6 @@
 import {
   collection,
   doc,
-  documentId,
   limit,
   orderBy,
   query,
@@ -13,10 +12,7 @@ import {
   gateEstimatesSchema,
   type EstimatesByGate,
 } from '@kervan/domain/waits/gateEstimates';
-import {
-  historyDaySchema,
-  recentHistoryIds,
-} from '@kervan/domain/waits/history';
+import { historyDaySchema, startOfUtcDay } from '@kervan/domain/waits/history';
 import {
   PATTERNS_PATH,
   patternsDocumentSchema,
@@ -90,7 +86,9 @@ export function historyFeed(gateId: string) {
     source: db =>
       query(
         collection(db, 'waitHistory'),
-        where(documentId(), 'in', recentHistoryIds(gateId, Date.now())),
+        where('gateId', '==', gateId),
+        // Yesterday and today, however long the history is.
+        where('day', '>=', startOfUtcDay(Date.now() - DAY)),
       ),
   });
 }
