@@ -220,7 +220,7 @@ test('a reopened plan says that prices have moved, until the driver has seen it'
   await addPlan(driver, { costTotalEur: 300, costComplete: true });
   await openPlan();
   expect(
-    screen.getByText(/^Prices have moved: the total is €\d+ more/),
+    screen.getByText(/^Prices or gates have changed: the total is €\d+ more/),
   ).toBeOnTheScreen();
 
   await tap('Got it');
@@ -228,5 +228,5 @@ test('a reopened plan says that prices have moved, until the driver has seen it'
   await expectPlans(driver, {
     costTotalEur: expect.closeTo(await shownTotal(), -1),
   });
-  expect(screen.queryByText(/^Prices have moved/)).toBeNull();
+  expect(screen.queryByText(/^Prices or gates have changed/)).toBeNull();
 });
