@@ -1,6 +1,4 @@
-import { max } from 'd3-array';
-import { scaleLinear } from 'd3-scale';
-import { area, curveMonotoneX, line } from 'd3-shape';
+import { max, pairs } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Path, Rect, Text } from 'react-native-svg';
 import type { Country } from '@kervan/domain/countries';
@@ -29,6 +27,13 @@ function gridFor(highest: number): number[] {
   );
 }
 
+type Span = [from: number, to: number];
+
+function scale([least, most]: Span, [start, end]: Span) {
+  return (value: number) =>
+    start + ((value - least) / (most - least)) * (end - start);
+}
+
 interface Props {
   past: PastHour[];
   ahead: HourAhead[];
@@ -49,21 +54,26 @@ export function WaitChart({ past, ahead, country, now }: Props) {
     ]) ?? 0,
   );
 
-  const x = scaleLinear(
+  const x = scale(
     [thisHour - 24.5 * HOUR, thisHour + 24 * HOUR],
     [PLOT.left, PLOT.right],
   );
-  const y = scaleLinear([0, Math.max(...grid)], [PLOT.bottom, PLOT.top]);
+  const y = scale([0, Math.max(...grid)], [PLOT.bottom, PLOT.top]);
   const barWidth = 0.75 * (x(HOUR) - x(0));
-  const isOpen = ({ wait }: HourAhead) => wait !== null;
-  const band = area<HourAhead>(
-    ({ at }) => x(at),
-    ({ wait }) => y(wait?.low ?? 0),
-    ({ wait }) => y(wait?.high ?? 0),
+  const point = (at: number, minutes: number) => `${x(at)},${y(minutes)}`;
+  // From each open hour to the next, so that closed hours stay gaps.
+  const steps = pairs(ahead).flatMap(([a, b]) =>
+    a.wait && b.wait
+      ? { from: { ...a.wait, at: a.at }, to: { ...b.wait, at: b.at } }
+      : [],
   );
-  const middle = line<HourAhead>(
-    ({ at }) => x(at),
-    ({ wait }) => y(wait?.minutes ?? 0),
+  const band = steps.map(
+    ({ from, to }) =>
+      `M${point(from.at, from.low)} L${point(from.at, from.high)} L${point(to.at, to.high)} L${point(to.at, to.low)} Z`,
+  );
+  const middle = steps.map(
+    ({ from, to }) =>
+      `M${point(from.at, from.minutes)} L${point(to.at, to.minutes)}`,
   );
   const label = {
     fill: colors.onSurfaceVariant,
@@ -113,16 +123,13 @@ export function WaitChart({ past, ahead, country, now }: Props) {
               />
             ),
         )}
+        <Path d={band.join(' ')} fill={colors.primary} opacity={0.22} />
         <Path
-          d={band.defined(isOpen).curve(curveMonotoneX)(ahead) ?? ''}
-          fill={colors.primary}
-          opacity={0.22}
-        />
-        <Path
-          d={middle.defined(isOpen).curve(curveMonotoneX)(ahead) ?? ''}
+          d={middle.join(' ')}
           fill="none"
           stroke={colors.primary}
           strokeWidth={2}
+          strokeLinecap="round"
         />
         <Line
           x1={x(thisHour + HOUR / 2)}
